@@ -1,0 +1,13 @@
+const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
+
+/** Splits `text` at every kind of line break. Blank rows are kept. */
+export function splitRows(text: string): string[] {
+  return text.split(LINE_BREAK);
+}
+
+/** Returns the trimmed rows of `text` that are not blank. */
+export function getNonBlankRows(text: string): string[] {
+  return splitRows(text)
+    .map((row) => row.trim())
+    .filter((row) => row !== "");
+}
