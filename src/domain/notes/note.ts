@@ -25,8 +25,14 @@ export const noteSchema = v.object({
 });
 export type Note = v.InferOutput<typeof noteSchema>;
 
-/** Directory of all `audioPath` values, relative to the documents directory. */
-export const AUDIO_DIRECTORY = "audio";
+/** `extension` has no leading dot. */
+export function createAudioPath(fileId: string, extension: string): string {
+  return `audio/${fileId}.${extension}`;
+}
+
+export function getAudioExtension(audioPath: string): string {
+  return audioPath.slice(audioPath.lastIndexOf(".") + 1);
+}
 
 export function createEmptyNote(id: string, colour: NoteColour, createdAt: Timestamp): Note {
   return {

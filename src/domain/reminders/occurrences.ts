@@ -1,4 +1,4 @@
-import { resolveLocalTime } from "@/domain/time/localTime";
+import { getStartOfDay, resolveLocalTime } from "@/domain/time/localTime";
 
 import type { Reminder } from "./reminder";
 
@@ -30,4 +30,10 @@ export function getNextOccurrence(rule: RepeatRule, after: Date): Date | null {
     if (isDue && occurrence > after) return occurrence;
   }
   return null;
+}
+
+/** Returns the start of the latest local date, up to and including that of `now`, on which `rule` is due. Null for a one-off. */
+export function getLatestDueDayStart(rule: RepeatRule, now: Date): Date | null {
+  const elapsedDayCounts = getDueWeekdays(rule).map((weekday) => (now.getDay() - weekday + DAYS_PER_WEEK) % DAYS_PER_WEEK);
+  return elapsedDayCounts.length === 0 ? null : getStartOfDay(now, -Math.min(...elapsedDayCounts));
 }

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { MINUTE_MS } from "@/domain/time/durations";
-import { timestampSchema } from "@/domain/time/timestamp";
+import { type Timestamp, timestampSchema } from "@/domain/time/timestamp";
 
 export const SNOOZE_DURATION_MS = 10 * MINUTE_MS;
 
@@ -38,7 +38,10 @@ export const reminderSchema = v.object({
 export type Reminder = v.InferOutput<typeof reminderSchema>;
 
 /** What the user chooses. For a repeat, `fireAt` gives the earliest date and the local time. */
-export type ReminderDraft = Pick<Reminder, "fireAt" | "repeat" | "weekdays" | "strength">;
+export interface ReminderDraft extends Pick<Reminder, "fireAt" | "repeat" | "weekdays" | "strength"> {
+  /** Overrides the local time of `fireAt`, which daylight saving can shift for one occurrence. */
+  localTime?: Reminder["localTime"];
+}
 
 export type ReminderTarget = Pick<Reminder, "noteId" | "lineId">;
 
@@ -46,4 +49,13 @@ export type ReminderAction = "done" | "snooze" | "dismiss";
 
 export function isReminderActive({ state }: Reminder): boolean {
   return state === "scheduled" || state === "ringing" || state === "snoozed";
+}
+
+export function hasTarget(reminder: Reminder, { noteId, lineId }: ReminderTarget): boolean {
+  return reminder.noteId === noteId && reminder.lineId === lineId;
+}
+
+/** Returns when an active reminder fires next, or when it fired if it is ringing. */
+export function getDueTimestamp({ snoozeUntil, fireAt }: Reminder): Timestamp {
+  return snoozeUntil ?? fireAt;
 }
