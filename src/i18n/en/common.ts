@@ -1,0 +1,15 @@
+export const common = {
+  back: "Back",
+  close: "Close",
+  cancel: "Cancel",
+  save: "Save",
+  delete: "Delete",
+  ok: "OK",
+  fix: "Fix",
+  notNow: "Not now",
+  tryAgain: "Try again",
+  openSettings: "Open settings",
+  backToNotes: "Back to notes",
+  colour: "Colour",
+  colours: { yellow: "Yellow", pink: "Pink", blue: "Blue", green: "Green", lavender: "Lavender", peach: "Peach" },
+} as const;

@@ -1,0 +1,70 @@
+import { STAGING_DIRECTORY } from "@/services/FileStore";
+import type { DocumentName } from "@/storage/documents";
+import { loadDocuments, quarantineDocument } from "@/storage/loadDocuments";
+import { StorageError } from "@/storage/StorageError";
+
+import { documentsLoaded } from "./actions";
+import { eraseDeletedRecords } from "./notes/eraseDeletedRecords";
+import { readPermissions, refreshPermissions } from "./permissions/permissionThunks";
+import { cancelOrphanedReminders } from "./reminders/reminderThunks";
+import { loadFailed, loadRestarted } from "./storage/storageSlice";
+import type { AppThunk } from "./types";
+
+/** Loads the documents, after setting `damagedName` aside if it is given. Resolves to false when they cannot be loaded. */
+function loadState(damagedName?: DocumentName): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { services: { files, clock } }) => {
+    try {
+      if (damagedName) await quarantineDocument(files, damagedName, clock.getNow());
+      dispatch(documentsLoaded(await loadDocuments(files, clock.getNow())));
+      return true;
+    } catch (error) {
+      if (!(error instanceof StorageError)) throw error;
+      console.warn(error);
+      dispatch(loadFailed(error.failure));
+      return false;
+    }
+  };
+}
+
+/** Loads the state and brings it, the scheduler and the widgets up to date. It also runs with the app closed, and never rejects. */
+export function startApp(damagedName?: DocumentName): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services, effects }) => {
+    try {
+      if (!(await dispatch(loadState(damagedName)))) return;
+      dispatch(cancelOrphanedReminders());
+      await effects.processEventQueue();
+      await effects.rescheduleReminders();
+      await dispatch(readPermissions());
+      await dispatch(eraseDeletedRecords());
+      await effects.flushChanges();
+      await services.files.deletePath(STAGING_DIRECTORY);
+    } catch (error) {
+      console.warn("Start-up failed", error);
+    }
+  };
+}
+
+/** Loads again after a failure. With `damagedName`, that document is set aside and starts empty. */
+export function retryLoad(damagedName?: DocumentName): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (getState().storage.status !== "failed") return;
+    dispatch(loadRestarted());
+    await dispatch(startApp(damagedName));
+  };
+}
+
+export function retrySave(): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { effects }) => {
+    await effects.flushChanges();
+  };
+}
+
+export function resumeApp(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services: { lifecycle }, effects }) => {
+    await effects.processEventQueue();
+    await dispatch(refreshPermissions());
+    const isSaved = await effects.flushChanges();
+    // Hermes caches the time zone for the life of the runtime.
+    if (isSaved && lifecycle.hasTimeZoneChanged()) await lifecycle.reloadRuntime();
+  };
+}

@@ -1,0 +1,50 @@
+import type { ChecklistLine } from "@/domain/checklist/checklistLine";
+import { i18n } from "@/i18n";
+import { linesDeleted, linesRestored } from "@/store/actions";
+import { createNoteChange } from "@/store/createNoteChange";
+import { selectLine, selectLines } from "@/store/notes/noteSelectors";
+import { selectActiveReminder } from "@/store/reminders/reminderSelectors";
+import { toastShown } from "@/store/toast/toastSlice";
+import type { AppThunk } from "@/store/types";
+
+import type { LineReference } from "./lineThunks";
+
+function deleteLinesWithUndo(noteId: string, lines: ChecklistLine[]): AppThunk {
+  return (dispatch, getState, { services }) => {
+    const change = createNoteChange(noteId, services);
+    const lineIds = lines.map((line) => line.id);
+    const reminders = getState().reminders.filter(({ lineId }) => lineId !== null && lineIds.includes(lineId));
+    services.haptics.playEffect("delete");
+    dispatch(linesDeleted({ ...change, lineIds }));
+    const message = i18n.t("toasts.linesDeleted", { count: lines.length });
+    dispatch(toastShown({ message, undoAction: linesRestored({ ...change, lines, reminders }) }));
+  };
+}
+
+/** Offers Undo, unless the line has neither text nor a reminder. */
+export function deleteLine({ id, noteId }: LineReference): AppThunk {
+  return (dispatch, getState, { services }) => {
+    const line = selectLine(getState(), noteId, id);
+    if (!line) return;
+    const hasContent = line.text.trim() !== "" || selectActiveReminder(getState(), { noteId, lineId: id }) !== undefined;
+    if (hasContent) dispatch(deleteLinesWithUndo(noteId, [line]));
+    else dispatch(linesDeleted({ ...createNoteChange(noteId, services), lineIds: [id] }));
+  };
+}
+
+export function deleteLineIfBlank(line: LineReference): AppThunk {
+  return (dispatch, getState) => {
+    if (selectLine(getState(), line.noteId, line.id)?.text.trim() === "") dispatch(deleteLine(line));
+  };
+}
+
+/** Keeps the done lines that have a repeating reminder, because they reopen when it is next due. */
+export function deleteDoneLines(noteId: string): AppThunk {
+  return (dispatch, getState) => {
+    const hasRepeatingReminder = ({ id }: ChecklistLine) =>
+      (selectActiveReminder(getState(), { noteId, lineId: id })?.repeat ?? "none") !== "none";
+    const lines = selectLines(getState(), noteId).filter((line) => line.done && !hasRepeatingReminder(line));
+    if (lines.length > 0) dispatch(deleteLinesWithUndo(noteId, lines));
+    else dispatch(toastShown({ message: i18n.t("toasts.repeatingLinesKept") }));
+  };
+}

@@ -1,0 +1,52 @@
+import type { FileStore } from "@/services/FileStore";
+import { DOCUMENT_NAMES, type DocumentData, type DocumentName } from "@/storage/documents";
+import { writeDocument } from "@/storage/writeDocument";
+import { createSerialRunner } from "@/store/createSerialRunner";
+import type { RootState, StoreAccess } from "@/store/types";
+
+import { writeFinished } from "./storageSlice";
+
+const DATA_SELECTORS: { [Name in DocumentName]: (state: RootState) => DocumentData[Name] } = {
+  lines: (state) => Object.values(state.lines).flat(),
+  notes: (state) => Object.values(state.notes.byId),
+  reminders: (state) => state.reminders,
+  widgetBindings: (state) => state.widgetBindings,
+  settings: (state) => state.settings,
+};
+
+/** Returns the only writer of the JSON documents. */
+export function createDocumentWriter({ dispatch, getState }: StoreAccess, files: FileStore) {
+  /** The slice that each document was last loaded into or written from. */
+  const savedSlices = new Map<DocumentName, unknown>();
+
+  function markLoadedStateSaved(): void {
+    const state = getState();
+    for (const name of DOCUMENT_NAMES) {
+      if (!state.storage.recoveredNames.includes(name)) savedSlices.set(name, state[name]);
+    }
+  }
+
+  async function writeChangedDocuments(state: RootState): Promise<boolean> {
+    try {
+      for (const name of DOCUMENT_NAMES) {
+        if (savedSlices.get(name) === state[name]) continue;
+        const lastAppliedEventId = state.storage.lastAppliedEventIds[name];
+        await writeDocument(files, name, { lastAppliedEventId, data: DATA_SELECTORS[name](state) });
+        savedSlices.set(name, state[name]);
+      }
+      return true;
+    } catch (error) {
+      console.warn("Writing the documents failed", error);
+      return false;
+    }
+  }
+
+  /** Resolves to false when a write failed. */
+  const saveDocuments = createSerialRunner(async () => {
+    const isSaved = await writeChangedDocuments(getState());
+    dispatch(writeFinished({ isSaved }));
+    return isSaved;
+  });
+
+  return { markLoadedStateSaved, saveDocuments };
+}
