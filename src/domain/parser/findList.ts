@@ -16,6 +16,8 @@ const MAX_ROW_COUNT = MAX_LINE_COUNT + 2;
 /** Longer text before a colon is prose. */
 const MAX_PREFIX_LENGTH = 500;
 
+/** Removing these in one pass avoids splitting thousands of empty rows. */
+const BLANK_ROWS = /\n\s+/g;
 /** Excludes the colon of "5:30". */
 const PREFIX_COLON = /(?<!\d)[:：]/;
 const TRAILING_COLON = / ?[:：]$/;
@@ -47,7 +49,7 @@ function findBulletedList(rows: string[]): ListSource | null {
 
 /** Returns the list that `text` states with a prefix ("shopping list:") or with bullets, or null. */
 export function findList(text: string): ListSource | null {
-  const rows = getNonBlankRows(collapseSpaces(text));
+  const rows = getNonBlankRows(collapseSpaces(text.replace(BLANK_ROWS, "\n")));
   if (rows.length > MAX_ROW_COUNT) return null;
   return findPrefixedList(rows) ?? findBulletedList(rows);
 }

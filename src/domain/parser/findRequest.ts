@@ -1,7 +1,7 @@
 import type { ReminderStrength } from "@/domain/reminders/reminder";
 
 import { isOnlyMentioned } from "./isOnlyMentioned";
-import { CLOSING_COURTESY_PATTERN, PURPOSE_PATTERN, REQUEST_PATTERNS } from "./requestPatterns";
+import { CLOSING_COURTESY_PATTERN, PURPOSE_PATTERN, REQUEST_KEYWORD, REQUEST_PATTERNS } from "./requestPatterns";
 import { findMatches, getMatchSpan, maskSpans, type Sentence, type Span } from "./sentence";
 
 export interface ReminderRequest extends Span {
@@ -24,6 +24,7 @@ function getSpansAroundModifiers(match: RegExpExecArray): Span[] {
 
 /** Returns the first request for a new reminder in `sentence`, or null if it has none. */
 export function findRequest({ text }: Sentence): ReminderRequest | null {
+  if (!REQUEST_KEYWORD.test(text)) return null;
   const matches = REQUEST_PATTERNS.flatMap((pattern) => findMatches(text, pattern));
   const [match] = matches.sort((first, second) => first.index - second.index);
   if (match === undefined || isOnlyMentioned(text, getMatchSpan(match))) return null;

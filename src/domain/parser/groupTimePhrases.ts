@@ -1,7 +1,7 @@
 import type { ReminderRequest } from "./findRequest";
 import type { TimeFields, TimePhrase } from "./phrases/timePhrase";
 import { getEnclosingSpan, getTextBetween, isPrecededBy, type Sentence, type Span } from "./sentence";
-import { DETERMINERS } from "./vocabulary";
+import { DETERMINERS, NO_NOUN_AHEAD } from "./vocabulary";
 
 /** Adjacent phrases, which describe the same moment: "on Friday, at 5 in the evening". */
 export interface PhraseGroup extends Span {
@@ -13,11 +13,12 @@ export interface PhraseGroup extends Span {
 
 const PHRASE_SEPARATOR = /^ (?:(?:[-,.(]|and|or|of|then|again|also|until|through|starting) ){0,3}$/;
 const REQUEST_SEPARATOR = /^ (?:(?:[-,:.]|please|again|for|at|on|sometime|starting) ){0,2}$/;
+const NOUN_AHEAD = new RegExp(`^(?!${NO_NOUN_AHEAD})`);
 const SERIES_START = /\b(?:starting|beginning) /;
 export const SERIES_END_WORDS = ["until", "through"];
 const EXCLUDING_WORDS = ["last", "since", "not", "instead of", "rather than"];
 /** The title is incomplete without a time that follows one of these. */
-const ATTRIBUTING_WORDS = [...DETERMINERS, "is", "are", "about", "of", "from", "before", "after", "until"];
+const GOVERNING_WORDS = ["is", "are", "about", "of", "from", "before", "after", "until"];
 
 function splitIntoRuns(text: string, phrases: TimePhrase[]): TimePhrase[][] {
   const runs: TimePhrase[][] = [];
@@ -37,7 +38,9 @@ function isBesideRequest(text: string, span: Span, request: ReminderRequest): bo
 }
 
 function filterByScope(text: string, run: TimePhrase[], request: ReminderRequest): TimePhrase[] {
-  if (isBesideRequest(text, getEnclosingSpan(run), request)) return run;
+  const span = getEnclosingSpan(run);
+  if (isPrecededBy(text, span, EXCLUDING_WORDS)) return [];
+  if (isBesideRequest(text, span, request)) return run;
   const hasDefiniteTime = run.some((phrase) => phrase.scope === "anywhere");
   return run.filter(({ scope, start }) => {
     // The title of an alarm is a label, in which "for 6" is rarely a quantity.
@@ -55,6 +58,11 @@ function mergeFields(text: string, run: TimePhrase[]): TimeFields {
   return hasConflict || hasEndDate ? { ...mergedFields, isUnsupported: true } : mergedFields;
 }
 
+function isAttachedToTitle(text: string, span: Span): boolean {
+  const precedesNoun = NOUN_AHEAD.test(text.slice(span.end));
+  return isPrecededBy(text, span, GOVERNING_WORDS) || (precedesNoun && isPrecededBy(text, span, DETERMINERS));
+}
+
 function createGroup(text: string, run: TimePhrase[], request: ReminderRequest): PhraseGroup {
   const span = getEnclosingSpan(run);
   const groupText = text.slice(span.start, span.end);
@@ -63,13 +71,12 @@ function createGroup(text: string, run: TimePhrase[], request: ReminderRequest):
     ...span,
     fields: { ...mergeFields(text, run), ...(SERIES_START.test(groupText) && { isSeriesStart: true }) },
     isBesideRequest: isBeside,
-    isAttributive: groupText.endsWith("'s") || (!isBeside && isPrecededBy(text, span, ATTRIBUTING_WORDS)),
+    isAttributive: groupText.endsWith("'s") || (!isBeside && isAttachedToTitle(text, span)),
   };
 }
 
 /** Discards the entries of `phrases` that are not times in their context, and groups the rest by adjacency. */
 export function groupTimePhrases({ text }: Sentence, phrases: TimePhrase[], request: ReminderRequest): PhraseGroup[] {
-  const duePhrases = phrases.filter((phrase) => !isPrecededBy(text, phrase, EXCLUDING_WORDS));
-  const phrasesInScope = splitIntoRuns(text, duePhrases).flatMap((run) => filterByScope(text, run, request));
+  const phrasesInScope = splitIntoRuns(text, phrases).flatMap((run) => filterByScope(text, run, request));
   return splitIntoRuns(text, phrasesInScope).map((run) => createGroup(text, run, request));
 }

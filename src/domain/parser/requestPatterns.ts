@@ -38,18 +38,22 @@ const NON_MODIFIER = matchAny(
   DETERMINER,
   NOUN_HEAD,
   MANAGEMENT_VERB,
-  "to|of|for|on|in|with|about|all|any|no|this|that|what|which",
+  "to|of|for|on|in|with|about|all|any|no|this|that|what|which|i|have",
 );
 /** Matches a word before the noun, which can be a title ("gym") or a time ("7 am"). */
 const MODIFIER = `(?:(?!${matchAny(NON_MODIFIER, PUNCTUATION)} )\\S+ )`;
 const MODIFIERS = `(?:new )?(?<modifiers>${MODIFIER}{0,5})`;
 const TIME_MODIFIER = `(?:${matchAny("\\d\\S*|am|pm|o'clock|at|on|every|day|weekday|tomorrow", DAY_PART, WEEKDAY_NAME)} )`;
+const NO_PAST_TENSE_AHEAD = "(?![a-z]{3,9}ed )";
 /** Without a verb, more than two arbitrary words are a statement about an alarm. */
-const LABEL = `(?:an? )?(?:new )?(?<modifiers>${MODIFIER}{0,2}|${TIME_MODIFIER}{3,6})`;
+const LABEL = `${NO_PAST_TENSE_AHEAD}(?:an? )?(?:new )?(?<modifiers>${MODIFIER}{0,2}|${TIME_MODIFIER}{3,6})`;
 const SINGULAR = "(?!(?:alarm|reminder|alert)s(?! set))";
 
 const TIME_AHEAD = `(?= ${TIME_PHRASE_START}(?![^ ]))`;
-const DETAILS_AHEAD = `(?= ${matchAny("to|about|of|that|called|please|[-:,]", TIME_PHRASE_START)}(?![^ ]))`;
+const DETAILS_AHEAD = `(?=(?: ,)? ${matchAny("to|about|that|called|please|[-:]", TIME_PHRASE_START)}(?![^ ]))`;
+
+/** Every entry of `REQUEST_PATTERNS` contains one of these, so most notes need no further pattern. */
+export const REQUEST_KEYWORD = /remind|alarm|alert|notif|ping |nudge|wake|woken| up\b|remember|forget|tell me|let me know/;
 
 export const REQUEST_PATTERNS = Object.values({
   remindMe: `${PREAMBLE}(?:remind|reminder|(?:start|keep) reminding|alert|notify|ping|nudge|alarm) (?:me|us)(?: (?:with|by|via) (?:an? )?${REMINDER_WORD})?`,

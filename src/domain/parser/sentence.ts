@@ -24,6 +24,7 @@ export const MASK = "_";
 
 /** In order of precedence. */
 const TOKEN_PATTERNS = {
+  urlOrEmail: /(?:https?:\/\/|www\.)\S+|(?<!\S)[\w.+-]{1,64}@[\w-]+\.[a-z]{2}\S*/,
   clockDigits: /\d{1,2}(?: ?: ?|\.| \. )\d\d(?::\d\d)?(?![\d.]\d|\d)/,
   numericDate: /\d{1,4}[/.-]\d{1,2}[/.-]\d{1,4}|\d{1,2} ?\/ ?\d{1,2}\b/,
   number: /\d+(?:\.\d+|(?:,\d{3})+|(?:st|nd|rd| ?th)\b)?/,

@@ -58,7 +58,7 @@ function getNamedHour(name: string | undefined): MatchGroups {
 function parseRangeStart({ endHour, endMeridiem, ...start }: MatchGroups): PhraseMeaning | null {
   const isInSameHalfDay = Number(start.hour) % 12 <= Number(endHour) % 12;
   const meridiem = start.meridiem ?? (isInSameHalfDay ? endMeridiem : undefined);
-  return parsePossibleTime({ ...start, meridiem }, endMeridiem === undefined ? "besideTime" : "anywhere");
+  return parsePossibleTime({ ...start, meridiem }, endMeridiem === undefined ? "besideRequest" : "anywhere");
 }
 
 export const CLOCK_RULES: Record<string, PhraseRule> = {
@@ -71,7 +71,7 @@ export const CLOCK_RULES: Record<string, PhraseRule> = {
   },
   minutesFromHour: {
     pattern: compilePattern(
-      `${PREPOSITION}(?:a )?(?<amount>half|quarter|5|10|20|25)(?:(?: minutes)? (?<direction>past|after|to)|(?<=half)) ` +
+      `(?!\\d+ to )${PREPOSITION}(?:a )?(?<amount>half|quarter|5|10|20|25)(?:(?: minutes)? (?<direction>past|after|to)|(?<=half)) ` +
         `(?<hour>\\d|1[0-2]|noon|midnight)(?:${MERIDIEM}|${NO_NOUN_AHEAD})`,
     ),
     parseMatch: parseMinutesFromHour,

@@ -33,6 +33,10 @@ export const UNSUPPORTED_RULES: Record<string, PhraseRule> = {
     ),
     parseMatch: () => ({ isUnsupported: true, scope: "besideTime" }),
   },
+  pastDay: {
+    pattern: compilePattern("(?:for )?yesterday"),
+    parseMatch: () => ({ isUnsupported: true, scope: "besideTime" }),
+  },
   timeZone: {
     pattern: compilePattern("utc|gmt|bst|cet|[ecmp][sd]t|(?:eastern|central|mountain|pacific)(?: standard)? time"),
     parseMatch: () => ({ isUnsupported: true, scope: "besideTime" }),
