@@ -62,6 +62,8 @@ describe("titles", () => {
     ["vet tomorrow at 3, remind me", "vet"],
     ["set a swimming alarm for 6 every Monday", "swimming"],
     ["set an alarm to wake me up at 6", ""],
+    ["wake me with an alarm at 6", ""],
+    ["add a “time to go” alarm for 6", "“time to go”"],
     ["remind me about quiz night on Friday", "quiz night"],
     ["remind me to sit in the sun at 3", "sit in the sun"],
     ["remind me to book a table for 2 tomorrow", "book a table for 2"],

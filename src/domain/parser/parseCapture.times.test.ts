@@ -113,6 +113,7 @@ describe("durations and dates", () => {
 describe("repeats", () => {
   it.each([
     ["every day", "daily", [], "2027-01-14"],
+    ["7 days a week", "daily", [], "2027-01-14"],
     ["each morning", "daily", [], "2027-01-14"],
     ["daily starting Monday", "daily", [], "2027-01-18"],
     ["on weekdays", "weekdays", [], "2027-01-14"],

@@ -31,7 +31,7 @@ function findRequestInRow(row: string): { sentence: Sentence; request: ReminderR
 function getUnparsedPhrase(sentence: Sentence, groups: PhraseGroup[], fields: TimeFields): string | null {
   const unsupportedGroup = groups.find((group) => group.fields.isUnsupported);
   // After its default hour, "today" lacks only a time.
-  const lacksTime = !unsupportedGroup && fields.relativeDate === "today" && fields.clockTime === undefined;
+  const lacksTime = !unsupportedGroup && fields.relativeDate === "today" && !fields.clockTime && !fields.leadTime;
   return lacksTime ? null : getSourceText(sentence, unsupportedGroup ?? getEnclosingSpan(groups));
 }
 

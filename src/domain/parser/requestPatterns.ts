@@ -42,13 +42,15 @@ const NON_MODIFIER = matchAny(
 );
 /** Matches a word before the noun, which can be a title ("gym") or a time ("7 am"). */
 const MODIFIER = `(?:(?!${matchAny(NON_MODIFIER, PUNCTUATION)} )\\S+ )`;
-const MODIFIERS = `(?:new )?(?<modifiers>${MODIFIER}{0,5})`;
+const QUOTED_LABEL = `['"“] (?:\\S+ ){1,6}?['"”] `;
+const MODIFIERS = `(?:new )?(?<modifiers>${QUOTED_LABEL}|${MODIFIER}{0,5})`;
 const TIME_MODIFIER = `(?:${matchAny("\\d\\S*|am|pm|o'clock|at|on|every|day|weekday|tomorrow", DAY_PART, WEEKDAY_NAME)} )`;
 const NO_PAST_TENSE_AHEAD = "(?![a-z]{3,9}ed )";
 /** Without a verb, more than two arbitrary words are a statement about an alarm. */
 const LABEL = `${NO_PAST_TENSE_AHEAD}(?:an? )?(?:new )?(?<modifiers>${MODIFIER}{0,2}|${TIME_MODIFIER}{3,6})`;
 const SINGULAR = "(?!(?:alarm|reminder|alert)s(?! set))";
 
+const MEANS = `(?: (?:with|by|via) (?:an? )?${REMINDER_WORD})?`;
 const TIME_AHEAD = `(?= ${TIME_PHRASE_START}(?![^ ]))`;
 const DETAILS_AHEAD = `(?=(?: ,)? ${matchAny("to|about|that|called|please|[-:]", TIME_PHRASE_START)}(?![^ ]))`;
 
@@ -56,13 +58,13 @@ const DETAILS_AHEAD = `(?=(?: ,)? ${matchAny("to|about|that|called|please|[-:]",
 export const REQUEST_KEYWORD = /remind|alarm|alert|notif|ping |nudge|wake|woken| up\b|remember|forget|tell me|let me know/;
 
 export const REQUEST_PATTERNS = Object.values({
-  remindMe: `${PREAMBLE}(?:remind|reminder|(?:start|keep) reminding|alert|notify|ping|nudge|alarm) (?:me|us)(?: (?:with|by|via) (?:an? )?${REMINDER_WORD})?`,
+  remindMe: `${PREAMBLE}(?:remind|reminder|(?:start|keep) reminding|alert|notify|ping|nudge|alarm) (?:me|us)${MEANS}`,
   beReminded: `${PREAMBLE}(?:be|get) (?:reminded|alerted|notified|woken(?: up)?)`,
-  wakeMe: `${PREAMBLE}(?:(?:wake|awaken) (?:me|us)(?: up)?|get (?:me|us) up|(?:help me|make me|make sure i) (?:wake|get) up)`,
-  createNoun: `${PREAMBLE}${CREATION_VERB} (?:me )?(?:${DETERMINER} |1 (?![ap]m)|and )?${MODIFIERS}${NOUN}`,
+  wakeMe: `${PREAMBLE}(?:(?:wake|awaken) (?:me|us)(?: up)?|get (?:me|us) up|(?:help me|make me|make sure i) (?:wake|get) up)${MEANS}`,
+  createNoun: `${PREAMBLE}${CREATION_VERB} (?:me )?(?:${DETERMINER} |(?:this|that|and) |1 (?![ap]m))?${MODIFIERS}${NOUN}`,
   acquireNoun: `${PREAMBLE}${ACQUISITION_VERB} (?:me )?(?:(?:an?|another) ${MODIFIERS})?${SINGULAR}(?!alarm clock)${NOUN}`,
   turnNounOn: `${PREAMBLE}(?:turn|switch) (?:${DETERMINER} )?${MODIFIERS}(?<noun>alarm on)`,
-  haveNounRing: `${PREAMBLE}(?:i need|i want|have) (?:my|the) (?=alarm (?:to )?(?:go off|be set|set|ring))${NOUN}`,
+  haveNounRing: `${PREAMBLE}(?:i need|i want|have) (?:my|the) (?=alarm (?:to )?(?:go off|be set|set|ring|wake))${NOUN}`,
   nounWithDetails: `${CLAUSE_START}${PREAMBLE}${LABEL}${SINGULAR}${NOUN}${DETAILS_AHEAD}`,
   nounAlone: `^(?:new )?(?<modifiers>${TIME_MODIFIER}{0,6})(?<noun>alarm|reminder)(?=(?: ${PUNCTUATION})?$)`,
   needToGetUp: `${CLAUSE_START}(?:i (?:need|want|have) to (?:get up|be up|be awake)|wake)${TIME_AHEAD}`,

@@ -29,7 +29,7 @@ const TOKEN_PATTERNS = {
   numericDate: /\d{1,4}[/.-]\d{1,2}[/.-]\d{1,4}|\d{1,2} ?\/ ?\d{1,2}\b/,
   number: /\d+(?:\.\d+|(?:,\d{3})+|(?:st|nd|rd| ?th)\b)?/,
   meridiem: /[ap] ?\.? ?m\b(?:(?<=\. ?m) ?\.)?/,
-  oClock: /o ?['‘’]? ?clock/,
+  oClock: /['‘’]?o ?['‘’]? ?clock/,
   splitCompound: /(?:wake ?- ?up|mid(?: ?- ?| )(?:day|night))\b/,
   compoundNumber: new RegExp(`(?:${TENS_WORDS})(?: ?- ?| )(?:${ORDINAL_UNIT_WORDS}|${UNIT_WORDS})\\b`),
   word: /[a-z\u00c0-\u024f]+(?:(?:['‘’]| ' )(?:s|t|d|m|ll|re|ve)\b)?/,

@@ -13,7 +13,7 @@ const VARIANTS_BY_SPELLING = {
   morning: ["mornning", "morn"],
   midnight: ["mid-night"],
   noon: ["midday", "mid-day"],
-  "o'clock": ["oclock"],
+  "o'clock": ["oclock", "'oclock"],
   please: ["pls", "plz"],
   remind: ["remaind", "remid"],
   "remind me": ["remindme"],
@@ -27,9 +27,10 @@ const VARIANTS_BY_SPELLING = {
   "wake up": ["wakeup", "wake-up"],
   monday: ["mon"],
   tuesday: ["tue", "tues"],
-  wednesday: ["wed", "weds", "wensday"],
-  thursday: ["thu", "thur", "thurs"],
-  friday: ["fri"],
+  wednesday: ["wed", "weds", "wensday", "wendesday", "wednsday"],
+  thursday: ["thu", "thur", "thurs", "thrusday"],
+  friday: ["fri", "firday"],
+  saturday: ["saterday", "satruday"],
   "-": ["–", "—"],
 };
 

@@ -39,6 +39,10 @@ export const DURATION_RULES: Record<string, PhraseRule> = {
     pattern: compilePattern("(?:(?:on|for|by) )?(?:the )?day after tomorrow"),
     parseMatch: () => ({ relativeDate: "in 2 days" }),
   },
+  sevenDaysAWeek: {
+    pattern: compilePattern("(?:for )?7 days (?:a|per) week"),
+    parseMatch: () => ({ isDaily: true }),
+  },
   leadTime: {
     pattern: compilePattern(
       `(?<!in )(?:for )?(?:${DURATION}|the day) (?:before(?:hand)?|prior(?: to)?|earl(?:y|ier)|in advance)`,
