@@ -105,6 +105,7 @@ describe("requests that one reminder cannot hold", () => {
     ["alarm daily at 7 until Friday", "daily at 7 until Friday"],
     ["alarm every day next week", "every day next week"],
     ["remind me 10 minutes before the match", "10 minutes before"],
+    ["wake me tomorrow at sunrise", "tomorrow at sunrise"],
     ["remind me at 25:00", "at 25:00"],
     ["remind me on 30 February", "on 30 February"],
     ["remind me on 3/4", "on 3/4"],

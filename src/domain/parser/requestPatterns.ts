@@ -12,7 +12,7 @@ export const PREAMBLE = `(?:${GREETING}(?: ,)? |${POLITE_OPENER} ){0,4}`;
 const CLAUSE_START = `(?<=^|${PUNCTUATION} )`;
 
 const CREATION_VERB = matchAny(
-  "set(?: up)?|put(?: in| on)?|(?:turn|switch) on|make(?: sure)?|create|add|schedule|start|place|program|register",
+  "set(?: up| off)?|put(?: in| on)?|(?:turn|switch) on|make(?: sure| up)?|create|add|schedule|start|place|program|register",
   "activate|enable|initiate|produce|generate|establish|arrange|prepare|play|sound|ring|repeat",
 );
 /** With "the", "my" or a plural, these verbs refer to a reminder that exists. */
@@ -21,7 +21,7 @@ const ACQUISITION_VERB = matchAny(
   "give|get|have|open(?: up)?|fix|do|keep|leave|save|write|book",
 );
 export const MANAGEMENT_VERB = matchAny(
-  "cancel|delete|remove|clear|erase|kill|drop|discard|dismiss|disable|deactivate|unset|undo|skip|ignore|forget|off",
+  "cancel|delete|remove|clear|erase|eliminate|kill|drop|discard|dismiss|disable|deactivate|unset|undo|skip|ignore|forget|off",
   "stop|end|pause|resume|snooze|silence|mute|reset|restart|extend|postpone|delay|push",
   "change|update|edit|modify|adjust|alter|correct|move|reschedule|rename|replace|switch",
   "show|list|check|find|display|view|read|confirm|verify|test|buy",

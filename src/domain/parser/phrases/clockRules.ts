@@ -88,8 +88,8 @@ export const CLOCK_RULES: Record<string, PhraseRule> = {
     pattern: compilePattern(`(?:${AT} |(?:for )?(?=\\d+:))${HOUR}${MINUTE}? (?<initial>[ap])${NO_NOUN_AHEAD}`),
     parseMatch: (groups) => parsePossibleTime({ ...groups, meridiem: `${groups.initial}m` }, "anywhere"),
   },
-  colonAfterPreposition: {
-    pattern: compilePattern(`(?:${AT}|for) (?=\\d+:)${HOUR}${MINUTE}(?: hours)?${PRECISION}`),
+  withMinutesAfterPreposition: {
+    pattern: compilePattern(`(?:${AT}|for) (?=\\d+:|\\d{4} hours)${HOUR}${MINUTE}(?: hours)?${PRECISION}`),
     parseMatch: parseDefiniteTime,
   },
   beforeDayPart: {

@@ -41,7 +41,7 @@ export const DAY_RULES: Record<string, PhraseRule> = {
     parseMatch: ({ day }) => ({ relativeDate: day }),
   },
   nextPeriod: {
-    pattern: compilePattern(`${DATE_PREPOSITION}(?<period>next (?:week|month|year))(?:'s)?`),
+    pattern: compilePattern(`${DATE_PREPOSITION}(?<period>next (?:week|month|year))(?:'?s)?`),
     parseMatch: ({ period }) => ({ relativeDate: period, isPeriod: true }),
   },
   currentPeriod: {

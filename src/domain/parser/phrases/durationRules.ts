@@ -10,6 +10,8 @@ export const TIME_UNIT = matchAny("seconds|minutes|hours|m");
 const FRACTION_OF_HOUR = matchAny("(?:a )?half(?: an?| -)? hours|(?:a )?quarter(?: of an)? hours");
 const AMOUNT = matchAny(FRACTION_OF_HOUR, `${QUANTITY}(?: and a half)? ${matchAny(TIME_UNIT, DATE_UNIT)}(?: and a half)?`);
 const DURATION = `(?<duration>${AMOUNT}(?:(?: and| ,)? ${AMOUNT}){0,2})`;
+/** "0500 hours" is a clock time. */
+const NO_MILITARY_TIME_AHEAD = "(?!\\d{4} hours)";
 const HAS_TIME_UNIT = new RegExp(`\\b${TIME_UNIT}\\b`);
 
 /** Wording that chrono misreads, with its equivalent. */
@@ -62,7 +64,7 @@ export const DURATION_RULES: Record<string, PhraseRule> = {
     parseMatch: ({ duration }) => parseDuration(duration),
   },
   timerLength: {
-    pattern: compilePattern(`(?:for )?${DURATION}(?! to (?:\\d|noon|midnight))${NO_NOUN_AHEAD}`),
+    pattern: compilePattern(`(?:for )?${NO_MILITARY_TIME_AHEAD}${DURATION}(?! to (?:\\d|noon|midnight))${NO_NOUN_AHEAD}`),
     // "For 5 days" ends a series, which a reminder cannot hold.
     parseMatch: ({ duration = "" }) =>
       hasTimeUnit(duration)

@@ -33,6 +33,12 @@ export const UNSUPPORTED_RULES: Record<string, PhraseRule> = {
     ),
     parseMatch: () => ({ isUnsupported: true, scope: "besideTime" }),
   },
+  variableTimeOfDay: {
+    pattern: compilePattern(
+      "at (?:dawn|daybreak|sunrise|sunset|dusk|(?:bed|breakfast|lunch|dinner|tea) ?time)(?!(?: ,| at)? \\d)",
+    ),
+    parseMatch: () => ({ isUnsupported: true, scope: "besideTime" }),
+  },
   pastDay: {
     pattern: compilePattern("(?:for )?yesterday"),
     parseMatch: () => ({ isUnsupported: true, scope: "besideTime" }),

@@ -43,7 +43,10 @@ function parseDayList(dayList = ""): number[] {
 }
 
 function parseNamedDays({ modifier = "", dayList = "" }: MatchGroups): PhraseMeaning {
-  if (modifier === "every" || IMPLIED_REPEAT.test(dayList)) return { weekdays: parseDayList(dayList), isWeekly: true };
+  // "Next Tuesdays meeting" is a possessive without its apostrophe.
+  const isPossessive = modifier.includes("next") && !dayList.includes(" ");
+  const isWeekly = modifier === "every" || (IMPLIED_REPEAT.test(dayList) && !isPossessive);
+  if (isWeekly) return { weekdays: parseDayList(dayList), isWeekly };
   const days = WEEKEND_PATTERN.test(dayList) ? { isWeekend: true } : { weekdays: parseDayList(dayList) };
   return modifier.includes("next") ? { ...days, excludesToday: true } : days;
 }
