@@ -1,16 +1,17 @@
-import { lazy, Suspense } from "react";
+import type * as AdLibrary from "react-native-google-mobile-ads";
 
 import type { AdEvent, AdSlot } from "@/services/AdSlot";
 
 import { getAppConfig } from "./appConfig";
 
-// Importing the library creates its native modules, which the first render and a start without an activity do not need.
-const importAdLibrary = () => import("react-native-google-mobile-ads");
-
-const BannerAd = lazy(async () => ({ default: (await importAdLibrary()).BannerAd }));
+/** Evaluating the library creates its native modules, which the first render and a start without an activity do not need. */
+function requireAdLibrary(): typeof AdLibrary {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require("react-native-google-mobile-ads");
+}
 
 async function initializeAds(): Promise<boolean> {
-  const { AdsConsent, MobileAds } = await importAdLibrary();
+  const { AdsConsent, MobileAds } = requireAdLibrary();
   // When the consent update fails, the consent of the previous launch still applies.
   const { canRequestAds } = await AdsConsent.gatherConsent().catch(() => AdsConsent.getConsentInfo());
   if (canRequestAds) await MobileAds().initialize();
@@ -31,16 +32,17 @@ export function createAndroidAdSlot(): AdSlot {
       return pendingLoad;
     },
 
-    Banner: () => (
-      <Suspense>
+    Banner() {
+      const { BannerAd, BannerAdSize } = requireAdLibrary();
+      return (
         <BannerAd
           unitId={getAppConfig().extra.adBannerUnitId}
-          size="BANNER"
+          size={BannerAdSize.BANNER}
           onAdLoaded={() => emitEvent("loaded")}
           onAdFailedToLoad={() => emitEvent("failed")}
         />
-      </Suspense>
-    ),
+      );
+    },
 
     subscribe(listener) {
       listeners.add(listener);
@@ -48,13 +50,13 @@ export function createAndroidAdSlot(): AdSlot {
     },
 
     async isPrivacyOptionsRequired() {
-      const { AdsConsent, AdsConsentPrivacyOptionsRequirementStatus } = await importAdLibrary();
+      const { AdsConsent, AdsConsentPrivacyOptionsRequirementStatus } = requireAdLibrary();
       const { privacyOptionsRequirementStatus } = await AdsConsent.getConsentInfo();
       return privacyOptionsRequirementStatus === AdsConsentPrivacyOptionsRequirementStatus.REQUIRED;
     },
 
     async showPrivacyOptions() {
-      const { AdsConsent } = await importAdLibrary();
+      const { AdsConsent } = requireAdLibrary();
       await AdsConsent.showPrivacyOptionsForm();
     },
   };

@@ -13,7 +13,7 @@ export const androidAudioPlayback: AudioPlayback = {
 
     const subscription = player.addListener("playbackStatusUpdate", (status) => {
       // Only one status carries the error, although the player does not recover from it.
-      hasError ||= status.error !== null;
+      hasError ||= Boolean(status.error);
       if (status.didJustFinish) {
         // Without the pause, the seek restarts playback.
         player.pause();

@@ -60,9 +60,8 @@ class AndroidRecording implements Recording {
 
   async save(audioPath: string): Promise<void> {
     try {
-      await this.stopRecorder();
-      const { hasError, error, url } = await this.result;
-      if (hasError || url === null) throw new Error(`Failed to finalise the recording for ${audioPath}: ${error}`);
+      const { hasError, error, url } = await this.stopRecorder();
+      if (hasError || !url) throw new Error(`Failed to finalise the recording for ${audioPath}: ${error}`);
       await createParentDirectories(audioPath);
       await moveAsync({ from: url, to: getDocumentUri(audioPath) });
     } finally {
@@ -83,9 +82,10 @@ class AndroidRecording implements Recording {
     this.status = { ...this.getStatus(), level: 0, hasEnded: true };
   }
 
-  private async stopRecorder(): Promise<void> {
+  private async stopRecorder(): Promise<RecordingResult> {
     this.markEnded();
     await this.recorder.stop();
+    return this.result;
   }
 
   /** Also deletes the output file, unless `save` moved it. A failure here does not change the result of the caller. */
