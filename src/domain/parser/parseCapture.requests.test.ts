@@ -94,6 +94,7 @@ describe("titles", () => {
 describe("requests that one reminder cannot hold", () => {
   it.each([
     ["remind me to descale the kettle", null],
+    ["add three alarms", null],
     ["remind me today to descale the kettle", null],
     ["remind me every month to read the meter", "every month"],
     ["remind me Every Other Monday about the bins", "Every Other Monday"],

@@ -100,6 +100,7 @@ describe("durations and dates", () => {
     ["remind me on Christmas Eve", "2027-12-24T09:00"],
     ["remind me 2027-03-15 17:30", "2027-03-15T17:30"],
     ["train at 6pm, remind me 20 minutes before", "2027-01-13T17:40"],
+    ["remind me an hour before my 6pm class", "2027-01-13T17:00"],
     ["renewal on 15 March, remind me a week before", "2027-03-08T09:00"],
   ])("resolves %j to %s", expectFireAt);
 

@@ -13,7 +13,7 @@ const CLAUSE_START = `(?<=^|${PUNCTUATION} )`;
 
 const CREATION_VERB = matchAny(
   "set(?: up| off)?|put(?: in| on)?|(?:turn|switch) on|make(?: sure| up)?|create|add|schedule|start|place|program|register",
-  "activate|enable|initiate|produce|generate|establish|arrange|prepare|play|sound|ring|repeat",
+  "activate|enable|initiate|produce|generate|establish|arrange|organi[sz]e|prepare|play|sound|ring|repeat",
 );
 /** With "the", "my" or a plural, these verbs refer to a reminder that exists. */
 const ACQUISITION_VERB = matchAny(
@@ -61,7 +61,7 @@ export const REQUEST_PATTERNS = Object.values({
   remindMe: `${PREAMBLE}(?:remind|reminder|(?:start|keep) reminding|alert|notify|ping|nudge|alarm) (?:me|us)${MEANS}`,
   beReminded: `${PREAMBLE}(?:be|get) (?:reminded|alerted|notified|woken(?: up)?)`,
   wakeMe: `${PREAMBLE}(?:(?:wake|awaken) (?:me|us)(?: up)?|get (?:me|us) up|(?:help me|make me|make sure i) (?:wake|get) up)${MEANS}`,
-  createNoun: `${PREAMBLE}${CREATION_VERB} (?:me )?(?:${DETERMINER} |(?:this|that|and) |1 (?![ap]m))?${MODIFIERS}${NOUN}`,
+  createNoun: `${PREAMBLE}${CREATION_VERB} (?:me )?(?:${DETERMINER} |(?:this|that|and) |\\d (?=(?:new )?${REMINDER_WORD}))?${MODIFIERS}${NOUN}`,
   acquireNoun: `${PREAMBLE}${ACQUISITION_VERB} (?:me )?(?:(?:an?|another) ${MODIFIERS})?${SINGULAR}(?!alarm clock)${NOUN}`,
   turnNounOn: `${PREAMBLE}(?:turn|switch) (?:${DETERMINER} )?${MODIFIERS}(?<noun>alarm on)`,
   haveNounRing: `${PREAMBLE}(?:i need|i want|have) (?:my|the) (?=alarm (?:to )?(?:go off|be set|set|ring|wake))${NOUN}`,

@@ -43,7 +43,8 @@ export function selectScheduleGroups({ text }: Sentence, groups: PhraseGroup[], 
     .sort((first, second) => second.rank - first.rank || second.start - first.start);
   if (mainGroup === undefined) return [];
 
-  const hasOwnTime = mainGroup.isBesideRequest && mainGroup.start > request.end && request.strength === "standard";
+  const followsRequest = mainGroup.isBesideRequest && mainGroup.start > request.end;
+  const hasOwnTime = followsRequest && request.strength === "standard" && mainGroup.fields.leadTime === undefined;
   const secondTimeSeparator = mainGroup.isBesideRequest ? SECOND_REQUEST : CONJUNCTION;
   const selectedGroups: PhraseGroup[] = [mainGroup];
   let fields = mainGroup.fields;

@@ -12,7 +12,9 @@ function parseDayPart({ dayPart }: MatchGroups): PhraseMeaning {
 
 export const REPEAT_RULES: Record<string, PhraseRule> = {
   daily: {
-    pattern: compilePattern(`(?:for |on )?(?:every (?:single )?day(?: of the week)?|once (?:a|per) day|daily${NO_NOUN_AHEAD})`),
+    pattern: compilePattern(
+      `(?:for |on )?(?:every (?:single )?day(?: of the week)?|all days(?: of the week)?|once (?:a|per) day|daily${NO_NOUN_AHEAD})`,
+    ),
     parseMatch: () => ({ isDaily: true }),
   },
   everyDayPart: {
@@ -61,7 +63,7 @@ export const DAY_RULES: Record<string, PhraseRule> = {
     parseMatch: ({ meridiem }) => ({ dayPart: meridiem === "am" ? "morning" : "afternoon", scope: "besideTime" }),
   },
   dayPartAfterTime: {
-    pattern: compilePattern(`(?<=${MASK} )(?:(?:for|in)(?: the)? |early |late )?${NAMED_DAY_PART}(?<plural>s)?`),
+    pattern: compilePattern(`(?<=${MASK} )(?:(?:for|in)(?: the)? )?(?:early |late |next )?${NAMED_DAY_PART}(?<plural>s)?`),
     parseMatch: (groups) => ({ ...parseDayPart(groups), ...(groups.plural && { isDaily: true }), scope: "besideTime" }),
   },
 };

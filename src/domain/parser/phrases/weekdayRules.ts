@@ -13,7 +13,7 @@ const WEEKDAY_PREFIXES = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"];
 /** "sat" and "sun" are also ordinary words. */
 const WEEKDAY = matchAny(`${WEEKDAY_NAME}(?:'?s)?`, `(?<!the )(?:sat|sun)(?:${NO_NOUN_AHEAD}|(?= /))`);
 const WORKING_DAY = matchAny("(?:week|work|working|business) ?(?:day|night)s?");
-const WEEKEND = matchAny("week ?ends?");
+const WEEKEND = matchAny("week ?end(?:'?s)?");
 const RANGE_SEPARATOR = matchAny(" (?:to|through|until|-) ");
 const DAY_SET = matchAny(`${WEEKDAY}(?:${RANGE_SEPARATOR}${WEEKDAY})?`, WORKING_DAY, WEEKEND);
 const DAY_LIST = `(?<dayList>${DAY_SET}(?:(?: [,/])?(?: and| or)?(?: every| on)? ${DAY_SET}){0,6})`;
