@@ -29,7 +29,7 @@ function restrictLayer(files, higherLayers, extraPatterns = []) {
   return { files, ignores: TEST_FILES, rules: { "no-restricted-imports": ["error", { patterns }] } };
 }
 
-const UI_LAYERS = ["screens", "components", "hooks", "theme"];
+const UI_LAYERS = ["screens", "components", "hooks", "navigation", "theme"];
 
 module.exports = defineConfig([
   { ignores: ["**/dist/", "**/.expo/", "android/", "test-results/", "playwright-report/"] },
@@ -66,7 +66,7 @@ module.exports = defineConfig([
   },
   restrictLayer(["index.ts"], []),
   restrictLayer(["app/**", "src/**"], [], [ANDROID_IMPORTS]),
-  restrictLayer(["src/{components,hooks,theme,i18n}/**"], ["screens"], [ANDROID_IMPORTS]),
+  restrictLayer(["src/{components,hooks,navigation,theme,i18n}/**"], ["screens"], [ANDROID_IMPORTS]),
   restrictLayer(["src/store/**"], UI_LAYERS, [ANDROID_IMPORTS, UI_LIBRARY_IMPORTS]),
   restrictLayer(["src/storage/**"], [...UI_LAYERS, "store"], [ANDROID_IMPORTS, UI_LIBRARY_IMPORTS, REDUX_IMPORTS]),
   restrictLayer(["src/services/*"], [...UI_LAYERS, "store", "storage"], [ANDROID_IMPORTS]),

@@ -12,15 +12,19 @@ export function needsSplitting(inputText: string): boolean {
   return inputText.length > MAX_LINE_LENGTH || splitRows(inputText).length > 1;
 }
 
+/** True when `inputText` is `previousText` with one line break inserted. */
+export function isEnterPress(previousText: string, inputText: string): boolean {
+  const rows = splitRows(inputText);
+  return rows.length === 2 && rows.join("") === previousText;
+}
+
 /**
  * Returns the lines that replace an open line whose input changed from `previousText` to `inputText`.
  * Enter keeps both halves as typed, even a blank one. Pasted text loses its blank rows and list markers.
  */
 export function splitLineInput(previousText: string, inputText: string): LineContent[] {
-  const rows = splitRows(inputText);
-  const isEnter = rows.length === 2 && rows.join("") === previousText;
-  if (isEnter && previousText.trim() !== "") return rows.map((row) => ({ text: row.trim(), done: false }));
-  return parseListText(inputText);
+  if (!isEnterPress(previousText, inputText)) return parseListText(inputText);
+  return splitRows(inputText).map((row) => ({ text: row.trim(), done: false }));
 }
 
 /** Returns the done lines that start with `typedText`, ignoring case and accents. */

@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from "@/domain/time/durations";
-import { getLocalTime, getStartOfDay, resolveLocalTime } from "@/domain/time/localTime";
+import { getLocalTime, getStartOfDay, getStartOfMinute, resolveLocalTime } from "@/domain/time/localTime";
 
 import { getNextOccurrence, type RepeatRule } from "./occurrences";
 import type { Reminder, ReminderDraft } from "./reminder";
@@ -20,7 +20,7 @@ export interface DraftResolution {
 export function resolvePreset(preset: ReminderPreset, now: Date): Date {
   switch (preset) {
     case "inOneHour":
-      return new Date(Math.floor(now.getTime() / MINUTE_MS) * MINUTE_MS + HOUR_MS);
+      return new Date(getStartOfMinute(now).getTime() + HOUR_MS);
     case "tonight":
       return resolveLocalTime(now, TONIGHT_LOCAL_TIME);
     case "tomorrowMorning":

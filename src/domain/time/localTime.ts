@@ -1,3 +1,5 @@
+import { MINUTE_MS } from "./durations";
+
 /** A wall-clock time as "HH:mm" on the 24-hour clock. */
 export type LocalTime = string;
 
@@ -12,6 +14,10 @@ export function getLocalTime(date: Date): LocalTime {
 export function resolveLocalTime(date: Date, localTime: LocalTime, dayOffset = 0): Date {
   const [hour, minute] = localTime.split(":").map(Number);
   return new Date(date.getFullYear(), date.getMonth(), date.getDate() + dayOffset, hour, minute);
+}
+
+export function getStartOfMinute(date: Date): Date {
+  return new Date(Math.floor(date.getTime() / MINUTE_MS) * MINUTE_MS);
 }
 
 export function getStartOfDay(date: Date, dayOffset = 0): Date {

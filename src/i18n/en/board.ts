@@ -17,7 +17,8 @@ export const board = {
     emptyChecklist: "Empty list",
     allDone: "All done",
     progress: "{{doneCount}} of {{totalCount}} done",
-    recording: "Recording, {{duration}}",
+    hasRecording: "has a recording",
+    hasReminder: "has a reminder",
     options: "Note options",
   },
 } as const;

@@ -15,6 +15,7 @@ export const editor = {
   moveUp: "Move up",
   moveDown: "Move down",
   reopenLine: "Untick {{text}}",
+  reuseLine: "Bring back {{text}}",
   doneGroup: "Done ({{doneCount}})",
   reopenAll: "Untick all",
   deleteDoneLines: "Delete done lines",

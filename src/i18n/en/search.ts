@@ -4,6 +4,5 @@ export const search = {
   clear: "Clear search",
   resultCount_one: "1 note",
   resultCount_other: "{{count, number}} notes",
-  initial: { title: "Find any note", message: "Search titles, text and checklist lines, ticked ones included." },
   noResults: { title: "No notes match", message: "Check the spelling, or try fewer words." },
 } as const;

@@ -18,10 +18,7 @@ export const settings = {
   allowed: "Allowed",
   fixPermission: "Fix {{permission}}",
   testAlarm: "Test the alarm",
-  yourNotes: "Your notes",
-  backUp: "Back up to a file",
-  import: "Import",
-  importDescription: "A Stickler backup or Google Keep export",
+  testAlarmNeedsPermissions: "Alarms need both notifications and exact alarms. Tap Fix first.",
   about: {
     title: "About Stickler",
     appName: "Stickler",

@@ -1,7 +1,6 @@
 export const widgets = {
   pin: "Pin to home screen",
-  configureTitle: "Choose a note",
-  configureMessage: "Tap the note to show on your home screen.",
+  configureTitle: "Choose a note for the widget",
   configureEmpty: { title: "No notes yet", message: "Write one, then choose it for your widget." },
   manualPin: {
     title: "Add the widget by hand",

@@ -1,7 +1,7 @@
 import { createLines } from "@/domain/checklist/lineState";
 import { planListMerge } from "@/domain/checklist/planListMerge";
 import { createAudioPath, createEmptyNote, type NoteColour } from "@/domain/notes/note";
-import type { NoteDraft } from "@/domain/notes/noteDraft";
+import { getFilledLines, type NoteDraft } from "@/domain/notes/noteDraft";
 import { SECOND_MS } from "@/domain/time/durations";
 import { i18n } from "@/i18n";
 import { formatTime } from "@/i18n/dateTimeFormats";
@@ -20,21 +20,20 @@ export function createNoteFromDraft(draft: NoteDraft, colour: NoteColour): AppTh
     const { noteId, timestamp } = createNoteChange(services.createId(), services);
     const { body, isChecklist } = draft;
     const note = { ...createEmptyNote(noteId, colour, timestamp), title: draft.title.trim(), body, isChecklist };
-    const lines = createLines(draft.lines, { noteId, timestamp, createId: services.createId });
+    const lines = createLines(getFilledLines(draft), { noteId, timestamp, createId: services.createId });
     dispatch(notesUpserted({ notes: [note], lines, reminders: [] }));
     if (draft.reminder) dispatch(setReminder({ noteId, lineId: null }, draft.reminder));
   };
 }
 
-/** Adds the draft's lines and reminder to an existing checklist. Returns false, changing nothing, if they do not fit. */
-export function addDraftToChecklist(draft: NoteDraft, noteId: string): AppThunk<boolean> {
+/** Adds the draft's lines and reminder to an existing checklist that has room for them. */
+export function addDraftToChecklist(draft: NoteDraft, noteId: string): AppThunk {
   return (dispatch, getState, { services }) => {
-    const { addedLines, reopenedLineIds } = planListMerge(selectLines(getState(), noteId), draft.lines);
-    if (dispatch(addLines(noteId, addedLines, { side: "end" })) === null) return false;
+    const { addedLines, reopenedLineIds } = planListMerge(selectLines(getState(), noteId), getFilledLines(draft));
+    dispatch(addLines(noteId, addedLines, { side: "end" }));
     dispatch(linesReopened({ ...createNoteChange(noteId, services), lineIds: reopenedLineIds, keepsPositions: true }));
     if (draft.reminder) dispatch(setReminder({ noteId, lineId: null }, draft.reminder));
     dispatch(toastShown({ message: i18n.t("toasts.addedToList", { title: selectNote(getState(), noteId)?.title ?? "" }) }));
-    return true;
   };
 }
 

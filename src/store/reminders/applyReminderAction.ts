@@ -7,7 +7,7 @@ import type { AppThunk } from "@/store/types";
 import { selectReminder } from "./reminderSelectors";
 import { saveReminder } from "./reminderThunks";
 
-type SchedulerKey = Pick<ScheduleRequest, "reminderId" | "osAlarmId">;
+export type SchedulerKey = Pick<ScheduleRequest, "reminderId" | "osAlarmId">;
 
 /** Applies `action` in the store alone. The new `revision` makes the scheduler adopt the result. */
 function applyActionLocally(reminderId: string, action: ReminderAction, snoozeUntil: Date): AppThunk {

@@ -1,0 +1,1 @@
+export { BoardRedirect as default } from "@/navigation/BoardRedirect";

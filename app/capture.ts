@@ -1,0 +1,1 @@
+export { QuickCaptureScreen as default } from "@/screens/capture/QuickCaptureScreen";

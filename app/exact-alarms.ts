@@ -1,0 +1,1 @@
+export { ExactAlarmsScreen as default } from "@/screens/exactAlarms/ExactAlarmsScreen";

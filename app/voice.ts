@@ -1,0 +1,1 @@
+export { VoiceRecorderScreen as default } from "@/screens/voice/VoiceRecorderScreen";

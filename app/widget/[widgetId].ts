@@ -1,0 +1,1 @@
+export { WidgetConfigureScreen as default } from "@/screens/widgetConfigure/WidgetConfigureScreen";

@@ -1,0 +1,75 @@
+import { useCallback, useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+import { LinearTransition } from "react-native-reanimated";
+import ReorderableList from "react-native-reorderable-list";
+
+import type { EditedNote } from "@/screens/editor/editedNote";
+import { NoteHeader } from "@/screens/editor/NoteHeader";
+import { motion, spacing } from "@/theme";
+
+import { AddLineRow } from "./AddLineRow";
+import { ChecklistProgress } from "./ChecklistProgress";
+import { DoneHeaderRow } from "./DoneHeaderRow";
+import { LineRow } from "./LineRow";
+import { ADD_LINE_ITEM, DONE_HEADER_ITEM, useChecklistItems } from "./useChecklistItems";
+import { useLineFocus } from "./useLineFocus";
+import { useLineReordering } from "./useLineReordering";
+import { useScrollToFocus } from "./useScrollToFocus";
+
+const ROW_TRANSITION = LinearTransition.duration(motion.medium.duration);
+const DRAGGED_ROW_STYLE = { opacity: 1 };
+
+function getItemKey(item: string): string {
+  return item;
+}
+
+/** Every list prop keeps its identity when a line is marked done, so that only that row renders again. */
+export function ChecklistEditor({ note, initialLineId }: { note: EditedNote; initialLineId?: string }) {
+  const [isDoneExpanded, setIsDoneExpanded] = useState(true);
+  const { items, setIsDragging, freezeForAnimation } = useChecklistItems(note.noteId, isDoneExpanded);
+  const { focus, setFocus, clearFocus } = useLineFocus(initialLineId);
+  const reorderProps = useLineReordering(note.noteId, items, setIsDragging);
+  const scrollProps = useScrollToFocus(items, focus);
+
+  const header = useMemo(
+    () => (
+      <NoteHeader note={note} onTitleFocus={clearFocus}>
+        <ChecklistProgress note={note} />
+      </NoteHeader>
+    ),
+    [note, clearFocus],
+  );
+
+  const renderItem = useCallback(
+    ({ item }: { item: string }) => {
+      if (item === ADD_LINE_ITEM) return <AddLineRow note={note} onFocusLine={setFocus} />;
+      if (item === DONE_HEADER_ITEM)
+        return <DoneHeaderRow note={note} isExpanded={isDoneExpanded} onToggle={setIsDoneExpanded} />;
+      const rowFocus = focus?.lineId === item ? focus : null;
+      return <LineRow note={note} lineId={item} focus={rowFocus} onFocusLine={setFocus} onMarkDone={freezeForAnimation} />;
+    },
+    [note, isDoneExpanded, focus, setFocus, freezeForAnimation],
+  );
+
+  return (
+    <ReorderableList
+      {...reorderProps}
+      {...scrollProps}
+      data={items}
+      keyExtractor={getItemKey}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      itemLayoutAnimation={ROW_TRANSITION}
+      cellAnimations={DRAGGED_ROW_STYLE}
+      shouldUpdateActiveItem
+      initialNumToRender={13}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xl },
+});

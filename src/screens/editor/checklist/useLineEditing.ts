@@ -1,0 +1,55 @@
+import { useCallback, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { type ChecklistLine, MAX_LINE_LENGTH } from "@/domain/checklist/checklistLine";
+import { isEnterPress, needsSplitting, splitLineInput } from "@/domain/checklist/lineInput";
+import { splitRows } from "@/domain/text/rows";
+import { useAppDispatch } from "@/hooks/useAppStore";
+import { useAutosavedText } from "@/hooks/useAutosavedText";
+import { deleteLineIfBlank } from "@/store/lines/lineDeletionThunks";
+import { appendBlankLine, editLineText, getAdjacentLine, setLineDone, splitLine } from "@/store/lines/lineThunks";
+import { toastShown } from "@/store/toast/toastSlice";
+
+import type { LineFocus } from "./useLineFocus";
+
+/** The editing rules of one line. A line that is blank when its input unmounts is deleted. */
+export function useLineEditing(line: ChecklistLine, focusLine: (focus: LineFocus | null) => void) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { id, noteId } = line;
+  const saveText = useCallback((text: string) => dispatch(editLineText({ id, noteId }, text)), [dispatch, id, noteId]);
+  const { text, setText, flushText } = useAutosavedText(line.text, saveText);
+
+  useEffect(() => () => dispatch(deleteLineIfBlank({ id, noteId })), [dispatch, id, noteId]);
+
+  function changeText(inputText: string): void {
+    if (!needsSplitting(inputText)) return setText(inputText);
+    flushText();
+    const addedLines = dispatch(splitLine(line, splitLineInput(text, inputText)));
+    const lastOpenLine = addedLines?.findLast(({ done }) => !done);
+    if (!addedLines || !lastOpenLine) return;
+    focusLine({ lineId: lastOpenLine.id, isCursorAtStart: isEnterPress(text, inputText), needsScroll: addedLines.length > 1 });
+    if (splitRows(inputText).some((row) => row.length > MAX_LINE_LENGTH)) {
+      dispatch(toastShown({ message: t("toasts.lineSplit", { limit: MAX_LINE_LENGTH }) }));
+    }
+  }
+
+  /** Moves the focus to a neighbour, which unmounts this input and so deletes the line. */
+  function removeBlankLine(): void {
+    flushText();
+    const neighbour = dispatch(getAdjacentLine(line, -1)) ?? dispatch(getAdjacentLine(line, 1));
+    if (neighbour) focusLine({ lineId: neighbour.id });
+    else dispatch(deleteLineIfBlank(line));
+  }
+
+  /** Reopens `doneLine` instead of keeping the typed duplicate, and continues on a new line. */
+  function acceptSuggestion(doneLine: ChecklistLine): void {
+    setText("");
+    flushText();
+    dispatch(setLineDone(doneLine, false));
+    const lineId = dispatch(appendBlankLine(noteId));
+    if (lineId) focusLine({ lineId, needsScroll: true });
+  }
+
+  return { text, changeText, flushText, removeBlankLine, acceptSuggestion };
+}

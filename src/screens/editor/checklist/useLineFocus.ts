@@ -1,0 +1,35 @@
+import { useCallback, useEffect, useState } from "react";
+import { Keyboard } from "react-native";
+
+import { useAppActiveChange } from "@/hooks/useAppActiveChange";
+
+export interface LineFocus {
+  lineId: string;
+  /** The cursor is at the end of the text unless this is set. */
+  isCursorAtStart?: boolean;
+  /** Set when the row can be too far away to be mounted. */
+  needsScroll?: boolean;
+}
+
+/** Tracks the line that is being edited. Editing ends when the keyboard closes or the app leaves the foreground. */
+export function useLineFocus(initialLineId: string | undefined) {
+  const [focus, setFocus] = useState<LineFocus | null>(initialLineId ? { lineId: initialLineId, needsScroll: true } : null);
+  const clearFocus = useCallback(() => setFocus(null), []);
+
+  const endEditing = useCallback(() => {
+    setFocus(null);
+    // Android Back closes the keyboard without blurring the input.
+    Keyboard.dismiss();
+  }, []);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidHide", endEditing);
+    return () => subscription.remove();
+  }, [endEditing]);
+
+  useAppActiveChange((isActive) => {
+    if (!isActive) endEditing();
+  });
+
+  return { focus, setFocus, clearFocus };
+}

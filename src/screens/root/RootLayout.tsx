@@ -1,0 +1,32 @@
+import { Stack } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+
+import { useAppSelector } from "@/hooks/useAppStore";
+import { RingingOverlay } from "@/screens/ringing/RingingOverlay";
+import { colours } from "@/theme";
+
+import { LaunchRequestHandler } from "./LaunchRequestHandler";
+import { StorageErrorScreen } from "./StorageErrorScreen";
+import { ToastTimer } from "./ToastTimer";
+
+const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colours.background } };
+
+export function RootLayout() {
+  const isReady = useAppSelector((state) => state.storage.status === "ready");
+  const failure = useAppSelector((state) => state.storage.failure);
+
+  return (
+    <>
+      <StatusBar style="light" />
+      {failure && <StorageErrorScreen failure={failure} />}
+      {isReady && (
+        <>
+          <Stack screenOptions={SCREEN_OPTIONS} />
+          <RingingOverlay />
+          <LaunchRequestHandler />
+          <ToastTimer />
+        </>
+      )}
+    </>
+  );
+}

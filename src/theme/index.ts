@@ -1,0 +1,5 @@
+export * from "./colours";
+export * from "./layout";
+export * from "./motion";
+export * from "./surfaces";
+export * from "./typography";
