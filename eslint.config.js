@@ -64,6 +64,7 @@ module.exports = defineConfig([
     files: ["**/*.{ts,tsx}"],
     rules: { "@typescript-eslint/no-explicit-any": "error", "@typescript-eslint/consistent-type-imports": "error" },
   },
+  { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   restrictLayer(["index.ts"], []),
   restrictLayer(["app/**", "src/**"], [], [ANDROID_IMPORTS]),
   restrictLayer(["src/{components,hooks,navigation,theme,i18n}/**"], ["screens"], [ANDROID_IMPORTS]),

@@ -1,10 +1,12 @@
 import type { FileStore } from "@/services/FileStore";
 
+import { ObservableState } from "./ObservableState";
+
 export type FileContent = string | Uint8Array;
 
 /** An in-memory directory. Every change passes through `setContent` and `removeContent`, which a subclass can persist. */
 export class FakeFileStore implements FileStore {
-  isDiskFull = false;
+  readonly state = new ObservableState({ isDiskFull: false });
 
   constructor(readonly contents = new Map<string, FileContent>()) {}
 
@@ -47,8 +49,9 @@ export class FakeFileStore implements FileStore {
 
   /** On a full disk, leaves half of `content` at `path` and throws. */
   writeContent(path: string, content: FileContent): void {
-    this.setContent(path, this.isDiskFull ? content.slice(0, content.length / 2) : content);
-    if (this.isDiskFull) throw new Error(`ENOSPC: no space left on device, write ${path}`);
+    const { isDiskFull } = this.state.get();
+    this.setContent(path, isDiskFull ? content.slice(0, content.length / 2) : content);
+    if (isDiskFull) throw new Error(`ENOSPC: no space left on device, write ${path}`);
   }
 
   protected setContent(path: string, content: FileContent): void {

@@ -139,7 +139,7 @@ export class FakeReminderScheduler implements ReminderScheduler {
     const today = getLocalDate(transitions.nowMs);
     const entries = getEntries(previousState.entries, transitions);
     entries.sort((first, second) => first.request.osAlarmId - second.request.osAlarmId);
-    this.state.update({ entries, localDate: entries.some(({ request }) => request.localTime !== null) ? today : null });
+    this.state.update({ entries, localDate: entries.some(({ request }) => request.weekdays.length > 0) ? today : null });
     if (previousState.localDate !== null && previousState.localDate !== today) {
       this.eventQueue.appendEvent({ type: "localDateChanged" });
     }

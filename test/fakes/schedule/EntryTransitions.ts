@@ -43,18 +43,13 @@ export class EntryTransitions {
 
   private alignRepeat(entry: ScheduleEntry): ScheduleEntry {
     const { request, pending, startDate } = entry;
-    if (request.localTime === null || pending === null) return entry;
     const today = getLocalDate(this.nowMs);
     const isLastFiredAhead = entry.lastFired !== null && entry.lastFired.atMs > this.nowMs && entry.lastFired.date > today;
     const lastFired = isLastFiredAhead ? null : entry.lastFired;
-    const isUpcoming = ({ date, atMs }: Occurrence) => atMs > this.nowMs && date >= startDate && date !== lastFired?.date;
-    const fromDate = today < pending.date ? today : pending.date;
-    const aligned = findOccurrence(
-      request,
-      fromDate,
-      (occurrence) => occurrence.date >= pending.date || isUpcoming(occurrence),
-    );
-    return { ...entry, pending: aligned, lastFired };
+    const earliestDate = lastFired === null ? startDate : getNextDate(lastFired.date);
+    const upcoming = findOccurrence(request, today, ({ date, atMs }) => atMs > this.nowMs && date >= earliestDate);
+    if (upcoming === null || pending === null) return entry;
+    return { ...entry, pending: upcoming.date < pending.date ? upcoming : findOccurrence(request, pending.date), lastFired };
   }
 
   private alignSnooze(entry: ScheduleEntry): ScheduleEntry {

@@ -10,6 +10,7 @@ export interface Occurrence {
 }
 
 export function getLocalDate(timeMs: number): LocalDate {
+  if (!Number.isFinite(timeMs)) throw new RangeError(`Invalid timeMs ${timeMs}`);
   const time = new Date(timeMs);
   return [time.getFullYear(), time.getMonth() + 1, time.getDate()].map((part) => String(part).padStart(2, "0")).join("-");
 }
