@@ -3,6 +3,11 @@ import type { Locator, Page } from "@playwright/test";
 type Role = Parameters<Page["getByRole"]>[0];
 type Fixture = "empty" | "sample" | "large";
 
+/** Exceeds React Native's 500 ms threshold. */
+const LONG_PRESS_DURATION_MS = 700;
+const DRAG_STEP_COUNT = 12;
+const DRAG_STEP_DURATION_MS = 100;
+
 /** The app's screens and sheets, without the device panel. String names match exactly, and only visible elements match. */
 export class App {
   readonly root: Locator;
@@ -33,6 +38,25 @@ export class App {
   /** Returns the card whose accessible name starts with `title`. */
   getCard(title: string): Locator {
     return this.getByRole("button").and(this.page.locator(`[aria-label^=${JSON.stringify(title)}]`));
+  }
+
+  /** Holds the pointer on `target`. Advancing the clock makes the gesture independent of the machine's load. */
+  async longPress(target: Locator): Promise<void> {
+    await target.hover();
+    await this.page.mouse.down();
+    await this.page.clock.runFor(LONG_PRESS_DURATION_MS);
+    await this.page.mouse.up();
+  }
+
+  /** Presses `target` and moves the pointer down by `distance` pixels, without releasing it. */
+  async startDrag(target: Locator, distance: number): Promise<void> {
+    await target.hover();
+    const { x, y, width, height } = (await target.boundingBox())!;
+    await this.page.mouse.down();
+    for (let stepIndex = 0; stepIndex <= DRAG_STEP_COUNT; stepIndex += 1) {
+      await this.page.mouse.move(x + width / 2, y + height / 2 + (distance * stepIndex) / DRAG_STEP_COUNT);
+      await this.page.clock.runFor(DRAG_STEP_DURATION_MS);
+    }
   }
 
   /** Types `text` into Quick capture from the Board, and continues to Parse preview. */

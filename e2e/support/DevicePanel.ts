@@ -24,6 +24,10 @@ export class DevicePanel {
     return this.root.getByRole("switch", { name, exact: true });
   }
 
+  async confirmSystemDialog(): Promise<void> {
+    await this.systemDialog.getByRole("button", { name: "OK" }).click();
+  }
+
   async shareText(text: string, subject = ""): Promise<void> {
     await this.root.getByLabel("Shared subject").fill(subject);
     await this.root.getByLabel("Shared text").fill(text);
