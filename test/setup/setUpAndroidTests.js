@@ -7,3 +7,6 @@ require("react-native-reanimated").setUpTests();
 
 require("@shopify/flash-list/jestSetup");
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+
+require("./failOnConsoleOutput");
+require("./simulateInputFocus");

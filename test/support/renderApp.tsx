@@ -1,9 +1,12 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
+import { DeviceEventEmitter } from "react-native";
 
 import { AppProviders } from "@/AppProviders";
 import type { DeviceServices } from "@/services/DeviceServices";
+import type { DocumentData } from "@/storage/documents";
 
+import { createTestServices } from "./createTestServices";
 import { runPendingTasks, startProcess } from "./startProcess";
 
 /** Longer than every transition, and shorter than the autosave delay. */
@@ -39,14 +42,45 @@ export async function renderApp(services: DeviceServices, initialUrl = "/") {
   return { store, killProcess };
 }
 
-export async function pressControl(name: string | RegExp, role = "button") {
-  await fireEvent.press(screen.getByRole(role, { name }));
+/** Starts the app on a new phone that holds `documentData`. */
+export async function launchApp(documentData: Partial<DocumentData> = {}, initialUrl = "/") {
+  const services = await createTestServices(documentData);
+  return { services, ...(await renderApp(services, initialUrl)) };
+}
+
+function findTopModal() {
+  return screen.container.queryAll((element) => element.type === "Modal").at(-1);
+}
+
+/** Returns queries for the window that receives touches: the top sheet or overlay, or else the current screen. */
+export function getTopWindow() {
+  return within(findTopModal() ?? screen.container);
+}
+
+export async function fireAndSettle(element, eventName: string, ...eventData: unknown[]) {
+  await fireEvent(element, eventName, ...eventData);
   await advanceTime(SETTLE_DURATION_MS);
 }
 
-export async function longPressControl(name: string | RegExp) {
-  await fireEvent(screen.getByRole("button", { name }), "longPress");
+export async function pressControl(name: string | RegExp, role = "button") {
+  await fireEvent.press(getTopWindow().getByRole(role, { name }));
   await advanceTime(SETTLE_DURATION_MS);
+}
+
+export function longPressControl(name: string | RegExp) {
+  return fireAndSettle(getTopWindow().getByRole("button", { name }), "longPress");
+}
+
+/** Runs an action from TalkBack's menu, which lists only the element's `accessibilityActions`. */
+export function runAccessibilityAction(element, actionName: string) {
+  expect(element.props.accessibilityActions.map(({ name }) => name)).toContain(actionName);
+  return fireAndSettle(element, "accessibilityAction", { nativeEvent: { actionName } });
+}
+
+/** Android sends Back to the top modal window, and to `BackHandler` only when there is none. */
+export function pressAndroidBack() {
+  const modal = findTopModal();
+  return modal ? fireAndSettle(modal, "requestClose") : runAndSettle(() => DeviceEventEmitter.emit("hardwareBackPress"));
 }
 
 export function enterText(inputLabel: string, text: string) {
@@ -77,4 +111,9 @@ export function getCardNames() {
     .filter((element) => getCellIndex(element) !== undefined)
     .sort((first, second) => getCellIndex(first) - getCellIndex(second))
     .map(getAccessibleName);
+}
+
+/** Returns the first heading of the top window. */
+export function getWindowTitle() {
+  return getTopWindow().getAllByRole("heading")[0].children.join("");
 }
