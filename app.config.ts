@@ -92,6 +92,7 @@ const config: ExpoConfig = {
       },
     ],
     ["./plugins/withDialogTheme.ts", DIALOG_COLOURS],
+    "./plugins/withGradleMemory.ts",
     "./plugins/withLauncherShortcuts.ts",
     "./plugins/withoutPushReceiver.ts",
   ],

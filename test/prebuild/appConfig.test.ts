@@ -26,6 +26,15 @@ describe("Gradle project", () => {
     );
   });
 
+  it("loads native libraries from the APK, so that the app starts before the first unlock", () => {
+    expect(project.readText("android/gradle.properties").split("\n")).toContain("expo.useLegacyPackaging=false");
+  });
+
+  it("has no Firebase configuration, so that the Firebase SDK in expo-notifications never initialises", () => {
+    expect(project.listFiles("android/app")).not.toContain("google-services.json");
+    expect(project.readText("android/app/build.gradle")).not.toContain("google-services");
+  });
+
   it("autolinks the local module", () => {
     expect(project.listLibraryDirectories()).toContain(project.resolvePath("modules/stickler/android"));
   });

@@ -85,6 +85,14 @@ describe("withDialogTheme", () => {
   });
 });
 
+describe("withGradleMemory", () => {
+  it("replaces the template's JVM arguments", () => {
+    expect(project.readText("android/gradle.properties").match(/^org\.gradle\.jvmargs=.*/gm)).toEqual([
+      "org.gradle.jvmargs=-Xmx4096m -XX:MaxMetaspaceSize=1536m",
+    ]);
+  });
+});
+
 describe("withoutPushReceiver", () => {
   it("marks Firebase's exported receiver for removal once", () => {
     expect(Manifest.getMainApplicationOrThrow(manifest).receiver).toEqual([
