@@ -1,3 +1,4 @@
+import { type LocalTime, resolveLocalTime } from "@/domain/time/localTime";
 import type { LocalePreferences } from "@/services/LocaleService";
 
 const FORMAT_OPTIONS = {
@@ -16,6 +17,12 @@ type FormatName = keyof typeof FORMAT_OPTIONS;
 /** Formatters are slow to construct, and each keeps the time zone that was current when it was constructed. */
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
+/** Returns `localTime` on `weekday` (0 is Sunday) of a week without a daylight-saving change. */
+function getReferenceDate(localTime: LocalTime, weekday = 0): Date {
+  // 1 January 2023 was a Sunday.
+  return resolveLocalTime(new Date(2023, 0, 1), localTime, weekday);
+}
+
 export function formatDate(date: Date, formatName: FormatName, { languageTag, timeZone }: LocalePreferences): string {
   const cacheKey = `${languageTag} ${timeZone} ${formatName}`;
   let formatter = formatterCache.get(cacheKey);
@@ -30,6 +37,10 @@ export function formatTime(date: Date, preferences: LocalePreferences): string {
   return formatDate(date, preferences.uses24HourClock ? "time24" : "time12", preferences);
 }
 
+export function formatLocalTime(localTime: LocalTime, preferences: LocalePreferences): string {
+  return formatTime(getReferenceDate(localTime), preferences);
+}
+
 export function formatDateAndTime(date: Date, preferences: LocalePreferences): string {
   return `${formatDate(date, "date", preferences)} ${formatTime(date, preferences)}`;
 }
@@ -40,8 +51,7 @@ export function formatWeekday(
   formatName: FormatName & `weekday${string}`,
   preferences: LocalePreferences,
 ): string {
-  // 1 January 2023 was a Sunday.
-  return formatDate(new Date(2023, 0, 1 + weekday, 12), formatName, preferences);
+  return formatDate(getReferenceDate("12:00", weekday), formatName, preferences);
 }
 
 /** Returns the seven weekdays (0 is Sunday), starting with the phone's first day of the week. */

@@ -1,9 +1,9 @@
 import type { Reminder } from "@/domain/reminders/reminder";
 import { DAY_MS, MINUTE_MS } from "@/domain/time/durations";
-import { getStartOfDay, resolveLocalTime } from "@/domain/time/localTime";
+import { getStartOfDay } from "@/domain/time/localTime";
 import type { LocalePreferences } from "@/services/LocaleService";
 
-import { formatDate, formatTime, formatWeekday, getOrderedWeekdays } from "./dateTimeFormats";
+import { formatDate, formatLocalTime, formatTime, formatWeekday, getOrderedWeekdays } from "./dateTimeFormats";
 
 import { i18n } from "./index";
 
@@ -62,7 +62,6 @@ export function formatReminder(reminder: Reminder, now: Date, preferences: Local
   if (reminder.snoozeUntil !== null) {
     return i18n.t("reminders.snoozedUntil", { time: formatTime(new Date(reminder.snoozeUntil), preferences) });
   }
-  const fireAt = new Date(reminder.fireAt);
-  if (reminder.localTime === null) return formatDayAndTime(fireAt, now, preferences);
-  return `${formatRepeat(reminder, preferences)} ${formatTime(resolveLocalTime(fireAt, reminder.localTime), preferences)}`;
+  if (reminder.localTime === null) return formatDayAndTime(new Date(reminder.fireAt), now, preferences);
+  return `${formatRepeat(reminder, preferences)} ${formatLocalTime(reminder.localTime, preferences)}`;
 }

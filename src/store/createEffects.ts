@@ -19,9 +19,17 @@ interface ObservingEffects extends Effects {
   handleStateChange(previousState: RootState, state: RootState): void;
 }
 
+function needsFlush(previousState: RootState, state: RootState): boolean {
+  return (
+    DOCUMENT_NAMES.some((name) => state[name] !== previousState[name]) ||
+    state.storage.recoveredNames !== previousState.storage.recoveredNames ||
+    state.testAlarm !== previousState.testAlarm
+  );
+}
+
 export function createEffects(store: StoreAccess, services: DeviceServices): ObservingEffects {
   const { markLoadedStateSaved, saveDocuments } = createDocumentWriter(store, services.files);
-  const { syncReminders, rescheduleReminders } = createReminderSync(store, services.reminderScheduler);
+  const { syncReminders, rescheduleReminders } = createReminderSync(store, services.reminderScheduler, services.clock);
   const syncWidgets = createWidgetSync(store, services.widgets);
   const syncAlarmSound = createAlarmSoundSync(store, services.alarmSounds);
   const processEventQueue = createEventProcessor(store, services, flushChanges);
@@ -42,8 +50,7 @@ export function createEffects(store: StoreAccess, services: DeviceServices): Obs
   function handleStateChange(previousState: RootState, state: RootState): void {
     if (state.storage.status !== "ready") return;
     if (previousState.storage.status !== "ready") return markLoadedStateSaved();
-    const hasDocumentChanged = DOCUMENT_NAMES.some((name) => state[name] !== previousState[name]);
-    if (!hasDocumentChanged && state.testAlarm === previousState.testAlarm) return;
+    if (!needsFlush(previousState, state)) return;
     // Timers do not run in the background.
     void (isAppActive ? scheduleFlush() : flushChanges());
   }

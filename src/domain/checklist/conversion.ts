@@ -5,10 +5,11 @@ import { getLinesInDisplayOrder, renumberLines } from "./lineOrder";
 import { createLines, type LineContext } from "./lineState";
 import { parseListText } from "./parseListRow";
 
-/** Joins the open lines, then the done lines, one per row. */
+/** Joins the open lines, then the done lines, one per row. Blank lines are omitted. */
 export function convertLinesToBody(lines: readonly ChecklistLine[]): string {
   return getLinesInDisplayOrder(lines)
     .map((line) => line.text)
+    .filter((text) => text.trim() !== "")
     .join("\n");
 }
 

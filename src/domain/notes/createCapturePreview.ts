@@ -20,23 +20,15 @@ interface CapturePreview {
   warnings: CaptureWarning[];
 }
 
-function createParsedDraft({
-  title,
-  body,
-  lines,
-  doneLineIndexes,
-  fireAt,
-  repeat,
-  weekdays,
-  strength,
-}: ParseResult): NoteDraft {
+function createParsedDraft(result: ParseResult): NoteDraft {
+  const { title, body, lines, doneLineIndexes, fireAt, repeat, weekdays, localTime, strength } = result;
   const doneIndexes = new Set(doneLineIndexes);
   return {
     title,
     body,
     isChecklist: lines.length > 0,
     lines: lines.map((text, index) => ({ text, done: doneIndexes.has(index) })),
-    reminder: fireAt === null ? null : { fireAt, repeat, weekdays, strength },
+    reminder: fireAt === null ? null : { fireAt, repeat, weekdays, localTime, strength },
   };
 }
 

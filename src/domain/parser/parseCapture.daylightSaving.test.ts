@@ -30,3 +30,9 @@ it.each([
   ["America/New_York", "remind me in 2 days at 9", "2027-11-06T04:30Z", "2027-11-08T14:00:00.000Z"],
   ["Pacific/Auckland", "alarm every Monday at 7", "2027-09-24T02:00Z", "2027-09-26T18:00:00.000Z"],
 ])("keeps the local time across a change in %s for %j", expectFireAtInZone);
+
+it("keeps the stated localTime of a repeat whose first occurrence is skipped", () => {
+  const result = parseCapture("alarm at 1:30 every day", new Date("2027-03-27T14:00"));
+
+  expect(result).toMatchObject({ fireAt: "2027-03-28T01:30:00.000Z", localTime: "01:30" });
+});

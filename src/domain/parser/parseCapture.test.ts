@@ -12,6 +12,7 @@ describe("plain notes", () => {
       fireAt: null,
       repeat: "none",
       weekdays: [],
+      localTime: null,
       strength: "standard",
       confidence: 1,
       isTruncated: false,

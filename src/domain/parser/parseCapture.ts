@@ -15,7 +15,7 @@ const UNRESOLVED_REQUEST_CONFIDENCE = 0.3;
 function getReminderFields(reminder: ParsedReminder | null): ReminderFields {
   const isUnresolved = reminder !== null && reminder.draft === null;
   return {
-    ...(reminder?.draft ?? { fireAt: null, repeat: "none", weekdays: [], strength: "standard" }),
+    ...(reminder?.draft ?? { fireAt: null, repeat: "none", weekdays: [], localTime: null, strength: "standard" }),
     confidence: isUnresolved ? UNRESOLVED_REQUEST_CONFIDENCE : FULL_CONFIDENCE,
     unparsedPhrase: reminder?.unparsedPhrase ?? null,
   };

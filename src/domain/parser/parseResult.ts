@@ -1,4 +1,5 @@
 import type { ReminderStrength, RepeatMode } from "@/domain/reminders/reminder";
+import type { LocalTime } from "@/domain/time/localTime";
 import type { Timestamp } from "@/domain/time/timestamp";
 
 export interface ParseResult {
@@ -13,6 +14,8 @@ export interface ParseResult {
   fireAt: Timestamp | null;
   repeat: RepeatMode;
   weekdays: number[];
+  /** The stated time of a repeat, from which daylight saving can shift `fireAt`. Null when `repeat` is "none". */
+  localTime: LocalTime | null;
   strength: ReminderStrength;
   /** 0 to 1. Below 0.5 when a reminder was requested and could not be set. */
   confidence: number;

@@ -50,7 +50,7 @@ function listOneOffCandidates(fields: TimeFields, times: TimeOfDay[], now: Date)
 
 function resolveOneOff(fields: TimeFields, times: TimeOfDay[], now: Date): Schedule | null {
   const fireDate = listOneOffCandidates(fields, times, now).find((date) => date > now && date.getUTCFullYear() <= MAX_YEAR);
-  return fireDate === undefined ? null : { fireAt: fireDate.toISOString(), repeat: "none", weekdays: [] };
+  return fireDate === undefined ? null : { fireAt: fireDate.toISOString(), repeat: "none", weekdays: [], localTime: null };
 }
 
 function getRepeatWeekdays(fields: TimeFields, firstInstant: Date): number[] {
@@ -60,7 +60,7 @@ function getRepeatWeekdays(fields: TimeFields, firstInstant: Date): number[] {
 }
 
 /** Returns the simplest rule that is due on exactly `weekdays`. */
-function toRepeatRule(weekdays: number[]): Omit<Schedule, "fireAt"> {
+function toRepeatRule(weekdays: number[]): Pick<Schedule, "repeat" | "weekdays"> {
   const namedRules = (["daily", "weekdays"] as const).map((repeat) => ({ repeat, weekdays: [] }));
   return namedRules.find((rule) => getDueWeekdays(rule).join() === weekdays.join()) ?? { repeat: "weekly", weekdays };
 }
@@ -77,8 +77,9 @@ function resolveRepeat(fields: TimeFields, times: TimeOfDay[], now: Date): Sched
 
   const firstInstant = new Date(start.fireAt);
   const rule = toRepeatRule(getRepeatWeekdays(fields, firstInstant).filter((weekday) => !excludedWeekdays.includes(weekday)));
-  const fireDate = getNextOccurrence({ ...rule, localTime: toLocalTime(time) }, new Date(firstInstant.getTime() - 1));
-  return fireDate && { ...rule, fireAt: fireDate.toISOString() };
+  const localTime = toLocalTime(time);
+  const fireDate = getNextOccurrence({ ...rule, localTime }, new Date(firstInstant.getTime() - 1));
+  return fireDate && { ...rule, localTime, fireAt: fireDate.toISOString() };
 }
 
 /** Returns the schedule that `fields` state, with a `fireAt` after `now`, or null if one reminder cannot hold it. */

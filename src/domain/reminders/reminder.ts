@@ -37,10 +37,10 @@ export const reminderSchema = v.object({
 });
 export type Reminder = v.InferOutput<typeof reminderSchema>;
 
-/** What the user chooses. For a repeat, `fireAt` gives the earliest date and the local time. */
+/** What the user chooses. For a repeat, `fireAt` gives the earliest date. */
 export interface ReminderDraft extends Pick<Reminder, "fireAt" | "repeat" | "weekdays" | "strength"> {
-  /** Overrides the local time of `fireAt`, which daylight saving can shift for one occurrence. */
-  localTime?: Reminder["localTime"];
+  /** The time of a repeat. Null means the local time of `fireAt`, which daylight saving can shift for one occurrence. */
+  localTime: Reminder["localTime"];
 }
 
 export type ReminderTarget = Pick<Reminder, "noteId" | "lineId">;

@@ -28,11 +28,11 @@ export function resolvePreset(preset: ReminderPreset, now: Date): Date {
   }
 }
 
-/** Returns a one-off at the first whole hour that is at least 15 minutes ahead. */
+/** Returns a one-off at the first whole hour that is more than 15 minutes ahead. */
 export function createDefaultDraft(now: Date): ReminderDraft {
   const fireAt = new Date(now.getTime() + 15 * MINUTE_MS);
   fireAt.setHours(fireAt.getHours() + 1, 0, 0, 0);
-  return { fireAt: fireAt.toISOString(), repeat: "none", weekdays: [], strength: "standard" };
+  return { fireAt: fireAt.toISOString(), repeat: "none", weekdays: [], localTime: null, strength: "standard" };
 }
 
 export function createDraftFromReminder({ fireAt, repeat, weekdays, localTime, requestedStrength }: Reminder): ReminderDraft {

@@ -22,8 +22,10 @@ export function applyReminderEvent(reminder: Reminder, event: ReminderEvent): Re
     case "reminderCompleted":
       return endOccurrence(reminder, "completed", event.timestampMs);
     case "reminderDismissed":
-    case "reminderMissed":
       return endOccurrence(reminder, "dismissed", event.timestampMs);
+    case "reminderMissed":
+      // After an earlier missed occurrence, `reminder.fireAt` is already in the future and must not be skipped.
+      return endOccurrence({ ...reminder, fireAt: toTimestamp(event.occurrenceAtMs) }, "dismissed", event.timestampMs);
   }
 }
 
@@ -42,10 +44,13 @@ export function applyLineReopened(reminder: Reminder, now: Timestamp): Reminder 
   return { ...reminder, state: reminder.snoozeUntil === null ? "scheduled" : "snoozed" };
 }
 
-/** True when the reminder is ringing or snoozed and its line was marked done at `doneAt`, after it fired. */
-export function isAnsweredByLine(reminder: Reminder, doneAt: Timestamp | null): boolean {
+/**
+ * True when the reminder is ringing or snoozed and its line was marked done at `doneAt`, after it fired.
+ * A `doneAt` later than `now` was recorded before the clock was set back, so it belongs to another occurrence.
+ */
+export function isAnsweredByLine(reminder: Reminder, doneAt: Timestamp | null, now: Timestamp): boolean {
   const hasFired = reminder.state === "ringing" || reminder.state === "snoozed";
-  return hasFired && doneAt !== null && doneAt >= reminder.fireAt;
+  return hasFired && doneAt !== null && doneAt >= reminder.fireAt && doneAt <= now;
 }
 
 /** Sets `exact` and the effective `strength` that follows from it. */

@@ -21,6 +21,7 @@ const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join("")}]`, "g")
 function removeAccents(text: string): string {
   return text
     .normalize("NFKD")
+    .toLowerCase()
     .replace(COMBINING_ACCENT, "")
     .replace(HAS_PLAIN_FORM, (character) => PLAIN_FORMS[character] ?? character);
 }

@@ -1,6 +1,7 @@
 import type { ScheduleRequest } from "@/domain/reminders/scheduleRequest";
 import { isAnsweredByLine } from "@/domain/reminders/stateMachine";
 import { getTargetDoneAt } from "@/domain/reminders/targetLines";
+import type { Clock } from "@/services/Clock";
 import type { ReminderScheduler, ScheduleResult } from "@/services/ReminderScheduler";
 import { createSerialRunner } from "@/store/createSerialRunner";
 import type { StoreAccess } from "@/store/types";
@@ -10,7 +11,7 @@ import { schedulerResponded } from "./remindersSlice";
 import { selectScheduleRequests } from "./selectScheduleRequests";
 
 /** Keeps `scheduler` equal to the store's active reminders. Neither returned function rejects. */
-export function createReminderSync({ dispatch, getState }: StoreAccess, scheduler: ReminderScheduler) {
+export function createReminderSync({ dispatch, getState }: StoreAccess, scheduler: ReminderScheduler, clock: Clock) {
   /** The last request sent for each reminder id, whether or not it succeeded. Null until the first `rescheduleAll`. */
   let sentRequests: Map<string, ScheduleRequest> | null = null;
   let isRescheduleRequested = false;
@@ -43,8 +44,9 @@ export function createReminderSync({ dispatch, getState }: StoreAccess, schedule
   /** Sends Done for each ringing or snoozed reminder whose lines were all marked done after it fired. */
   async function completeAnsweredReminders(): Promise<void> {
     const state = getState();
+    const now = clock.getNow().toISOString();
     for (const reminder of selectActiveReminders(state)) {
-      if (!isAnsweredByLine(reminder, getTargetDoneAt(selectTargetLines(state, reminder)))) continue;
+      if (!isAnsweredByLine(reminder, getTargetDoneAt(selectTargetLines(state, reminder)), now)) continue;
       await scheduler.applyReminderAction(reminder.osAlarmId, "done");
     }
   }
@@ -65,9 +67,11 @@ export function createReminderSync({ dispatch, getState }: StoreAccess, schedule
     }
   });
 
-  function rescheduleReminders(): Promise<void> {
+  async function rescheduleReminders(): Promise<void> {
+    // A store that has not loaded is empty, and `rescheduleAll` would remove every entry.
+    if (getState().storage.status !== "ready") return;
     isRescheduleRequested = true;
-    return syncReminders();
+    await syncReminders();
   }
 
   return { syncReminders, rescheduleReminders };
