@@ -8,6 +8,7 @@ import {
   type StoredDocument,
   type StoredDocuments,
 } from "./documents";
+import { hasRecoveryMarker } from "./recoveryMarkers";
 import { StorageError } from "./StorageError";
 
 interface DocumentVersion<Name extends DocumentName = DocumentName> {
@@ -18,7 +19,7 @@ interface DocumentVersion<Name extends DocumentName = DocumentName> {
 
 export interface LoadResult {
   documents: StoredDocuments;
-  /** Documents whose last write was lost. They have no target file until the caller writes them again. */
+  /** Documents that lost a write of which the user has not been told. They can lack a target file until written again. */
   recoveredNames: DocumentName[];
 }
 
@@ -58,6 +59,11 @@ async function repairFiles(files: FileStore, { name, source }: DocumentVersion, 
   if (source === "temporaryPath") await files.moveFile(temporaryPath, targetPath);
 }
 
+async function getRecoveredNames(files: FileStore, versions: readonly DocumentVersion[]): Promise<DocumentName[]> {
+  const markerFlags = await Promise.all(versions.map(({ name }) => wrapFileError(name, hasRecoveryMarker(files, name))));
+  return versions.filter(({ source }, index) => source === "previousPath" || markerFlags[index]).map(({ name }) => name);
+}
+
 /** Loads all five documents. Throws a `StorageError`, before changing any file, if one has no usable version. */
 export async function loadDocuments(files: FileStore, now: Date): Promise<LoadResult> {
   const versions = await Promise.all([
@@ -67,6 +73,7 @@ export async function loadDocuments(files: FileStore, now: Date): Promise<LoadRe
     readLatestValidVersion(files, "widgetBindings"),
     readLatestValidVersion(files, "settings"),
   ]);
+  const recoveredNames = await getRecoveredNames(files, versions);
   for (const version of versions) await wrapFileError(version.name, repairFiles(files, version, now));
   const [lines, notes, reminders, widgetBindings, settings] = versions;
   return {
@@ -77,7 +84,7 @@ export async function loadDocuments(files: FileStore, now: Date): Promise<LoadRe
       widgetBindings: widgetBindings.document,
       settings: settings.document,
     },
-    recoveredNames: versions.filter(({ source }) => source === "previousPath").map(({ name }) => name),
+    recoveredNames,
   };
 }
 

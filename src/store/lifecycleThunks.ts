@@ -6,7 +6,8 @@ import { StorageError } from "@/storage/StorageError";
 import { documentsLoaded } from "./actions";
 import { eraseDeletedRecords } from "./notes/eraseDeletedRecords";
 import { readPermissions, refreshPermissions } from "./permissions/permissionThunks";
-import { cancelOrphanedReminders } from "./reminders/reminderThunks";
+import { selectActiveReminders } from "./reminders/reminderSelectors";
+import { cancelOrphanedReminders, restoreRemindersOfOpenLines } from "./reminders/reminderThunks";
 import { loadFailed, loadRestarted } from "./storage/storageSlice";
 import type { AppThunk } from "./types";
 
@@ -31,6 +32,7 @@ export function startApp(damagedName?: DocumentName): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, effects }) => {
     try {
       if (!(await dispatch(loadState(damagedName)))) return;
+      dispatch(restoreRemindersOfOpenLines());
       dispatch(cancelOrphanedReminders());
       await effects.processEventQueue();
       await effects.rescheduleReminders();
@@ -60,9 +62,11 @@ export function retrySave(): AppThunk<Promise<void>> {
 }
 
 export function resumeApp(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services: { lifecycle }, effects }) => {
+  return async (dispatch, getState, { services: { lifecycle }, effects }) => {
     await effects.processEventQueue();
     await dispatch(refreshPermissions());
+    // To the user, opening the app is a launch even when its process is still alive.
+    if (selectActiveReminders(getState()).some(({ hasScheduleError }) => hasScheduleError)) await effects.rescheduleReminders();
     const isSaved = await effects.flushChanges();
     // Hermes caches the time zone for the life of the runtime.
     if (isSaved && lifecycle.hasTimeZoneChanged()) await lifecycle.reloadRuntime();

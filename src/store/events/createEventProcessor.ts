@@ -37,19 +37,28 @@ function selectMissedItems(state: RootState, events: NativeEvent[], preferences:
  * rejects. Events are acknowledged only after they are saved.
  */
 export function createEventProcessor(store: StoreAccess, services: DeviceServices, flushChanges: Effects["flushChanges"]) {
+  /** Unacknowledged events are read again on every run, and each missed occurrence is reported once. */
+  let reportedEventIds = new Set<string>();
+
+  async function reportMissedReminders(events: NativeEvent[]): Promise<void> {
+    const newEvents = events.filter((event) => !reportedEventIds.has(event.id));
+    reportedEventIds = new Set(events.map((event) => event.id));
+    const missedItems = selectMissedItems(store.getState(), newEvents, services.locale.getPreferences());
+    if (missedItems.length === 0) return;
+    await services.missedReminderNotifier
+      .showMissedReminders(missedItems)
+      .catch((error: unknown) => console.warn("Showing the missed-reminders notification failed", error));
+  }
+
   async function drainQueue(): Promise<void> {
     const events = await services.eventQueue.readEvents();
     applyEvents(store, events);
     for (const action of selectReopenActions(store.getState(), services.clock.getNow())) store.dispatch(action);
-    if (events.length === 0 || !(await flushChanges())) return;
+    if (events.length === 0) return;
 
-    const missedItems = selectMissedItems(store.getState(), events, services.locale.getPreferences());
-    if (missedItems.length > 0) {
-      await services.missedReminderNotifier
-        .showMissedReminders(missedItems)
-        .catch((error: unknown) => console.warn("Showing the missed-reminders notification failed", error));
-    }
-    await services.eventQueue.acknowledgeEvents(events.map((event) => event.id));
+    const isSaved = await flushChanges();
+    await reportMissedReminders(events);
+    if (isSaved) await services.eventQueue.acknowledgeEvents(events.map((event) => event.id));
   }
 
   return createSerialRunner(async () => {

@@ -8,7 +8,7 @@ import { linesMarkedDone, linesReopened, reminderEventReceived } from "@/store/a
 import { selectActiveReminders, selectReminder, selectTargetLines } from "@/store/reminders/reminderSelectors";
 import { testAlarmEventReceived } from "@/store/reminders/testAlarmSlice";
 import type { RootState } from "@/store/types";
-import { widgetBound, widgetRemoved, widgetUndoCleared, widgetUndoOffered } from "@/store/widgets/widgetBindingsSlice";
+import { widgetBound, widgetRemoved, widgetUndoOffered } from "@/store/widgets/widgetBindingsSlice";
 
 type WidgetLineEvent = Extract<NativeEvent, { lineId: string }>;
 
@@ -37,7 +37,7 @@ function getWidgetLineActions(event: WidgetLineEvent): UnknownAction[] {
   if (event.type === "widgetLineChanged" && event.done) {
     return [linesMarkedDone(change), widgetUndoOffered({ widgetId, lineId, timestampMs })];
   }
-  return [linesReopened({ ...change, keepsPositions: event.type === "widgetUndoRequested" }), widgetUndoCleared(widgetId)];
+  return [linesReopened({ ...change, keepsPositions: event.type === "widgetUndoRequested" })];
 }
 
 /** Translates a native event into store actions that carry the event's own timestamp. */

@@ -79,7 +79,8 @@ export function moveLineTo({ id, noteId }: LineReference, anchor: LineAnchor): A
 export function getAdjacentLine(line: LineReference, offset: -1 | 1): AppThunk<ChecklistLine | undefined> {
   return (_dispatch, getState) => {
     const openLines = getOpenLines(selectLines(getState(), line.noteId));
-    return openLines[openLines.findIndex(({ id }) => id === line.id) + offset];
+    const index = openLines.findIndex(({ id }) => id === line.id);
+    return index === -1 ? undefined : openLines[index + offset];
   };
 }
 

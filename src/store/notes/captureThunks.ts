@@ -26,11 +26,11 @@ export function createNoteFromDraft(draft: NoteDraft, colour: NoteColour): AppTh
   };
 }
 
-/** Adds the draft's lines and reminder to an existing checklist that has room for them. */
+/** Adds the draft's lines and reminder to an existing checklist. Changes nothing if the lines do not fit. */
 export function addDraftToChecklist(draft: NoteDraft, noteId: string): AppThunk {
   return (dispatch, getState, { services }) => {
     const { addedLines, reopenedLineIds } = planListMerge(selectLines(getState(), noteId), getFilledLines(draft));
-    dispatch(addLines(noteId, addedLines, { side: "end" }));
+    if (dispatch(addLines(noteId, addedLines, { side: "end" })) === null) return;
     dispatch(linesReopened({ ...createNoteChange(noteId, services), lineIds: reopenedLineIds, keepsPositions: true }));
     if (draft.reminder) dispatch(setReminder({ noteId, lineId: null }, draft.reminder));
     dispatch(toastShown({ message: i18n.t("toasts.addedToList", { title: selectNote(getState(), noteId)?.title ?? "" }) }));

@@ -64,6 +64,7 @@ export function duplicateNote(noteId: string): AppThunk<Promise<string | null>> 
         if (await services.files.hasFile(note.audioPath)) await services.files.copyFile(note.audioPath, copy.audioPath);
       } catch (error) {
         dispatch(showFailureToast(i18n.t("toasts.duplicateFailed"), error));
+        await services.files.deletePath(copy.audioPath);
         return null;
       }
     }

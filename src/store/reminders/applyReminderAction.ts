@@ -1,4 +1,5 @@
 import type { ReminderEvent } from "@/domain/events/nativeEvent";
+import { TEST_ALARM } from "@/domain/reminders/osAlarmIds";
 import { type ReminderAction, SNOOZE_DURATION_MS } from "@/domain/reminders/reminder";
 import type { ScheduleRequest } from "@/domain/reminders/scheduleRequest";
 import { selectEventActions } from "@/store/events/selectEventActions";
@@ -6,12 +7,14 @@ import type { AppThunk } from "@/store/types";
 
 import { selectReminder } from "./reminderSelectors";
 import { saveReminder } from "./reminderThunks";
+import { testAlarmCancelled } from "./testAlarmSlice";
 
 export type SchedulerKey = Pick<ScheduleRequest, "reminderId" | "osAlarmId">;
 
 /** Applies `action` in the store alone. The new `revision` makes the scheduler adopt the result. */
 function applyActionLocally(reminderId: string, action: ReminderAction, snoozeUntil: Date): AppThunk {
   return (dispatch, getState, { services }) => {
+    if (reminderId === TEST_ALARM.reminderId && getState().testAlarm.isRinging) dispatch(testAlarmCancelled());
     const reminder = selectReminder(getState(), reminderId);
     if (reminder?.state !== "ringing") return;
     const revision = reminder.revision + 1;

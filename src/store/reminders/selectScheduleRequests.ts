@@ -35,7 +35,7 @@ function selectScheduleRequest(state: RootState, reminder: Reminder): ScheduleRe
   };
 }
 
-function createTestAlarmRequest(fireAtMs: number): ScheduleRequest {
+export function createTestAlarmRequest(fireAtMs: number): ScheduleRequest {
   return {
     ...TEST_ALARM,
     noteId: null,

@@ -1,5 +1,6 @@
 import type { FileStore } from "@/services/FileStore";
 import { DOCUMENT_NAMES, type DocumentData, type DocumentName } from "@/storage/documents";
+import { writeRecoveryMarkers } from "@/storage/recoveryMarkers";
 import { writeDocument } from "@/storage/writeDocument";
 import { createSerialRunner } from "@/store/createSerialRunner";
 import type { RootState, StoreAccess } from "@/store/types";
@@ -18,6 +19,7 @@ const DATA_SELECTORS: { [Name in DocumentName]: (state: RootState) => DocumentDa
 export function createDocumentWriter({ dispatch, getState }: StoreAccess, files: FileStore) {
   /** The slice that each document was last loaded into or written from. */
   const savedSlices = new Map<DocumentName, unknown>();
+  let hasWrittenMarkers = false;
 
   function markLoadedStateSaved(): void {
     const state = getState();
@@ -26,8 +28,15 @@ export function createDocumentWriter({ dispatch, getState }: StoreAccess, files:
     }
   }
 
+  async function updateRecoveryMarkers({ storage: { recoveredNames } }: RootState): Promise<void> {
+    const needsMarkers = recoveredNames.length > 0;
+    if (needsMarkers !== hasWrittenMarkers) await writeRecoveryMarkers(files, recoveredNames);
+    hasWrittenMarkers = needsMarkers;
+  }
+
   async function writeChangedDocuments(state: RootState): Promise<boolean> {
     try {
+      await updateRecoveryMarkers(state);
       for (const name of DOCUMENT_NAMES) {
         if (savedSlices.get(name) === state[name]) continue;
         const lastAppliedEventId = state.storage.lastAppliedEventIds[name];

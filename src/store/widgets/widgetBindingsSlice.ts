@@ -3,19 +3,12 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { UNDO_TIMEOUT_MS } from "@/domain/time/durations";
 import { toTimestamp } from "@/domain/time/timestamp";
 import type { WidgetBinding } from "@/domain/widget/widgetBinding";
-import { documentsLoaded } from "@/store/actions";
+import { documentsLoaded, linesReopened } from "@/store/actions";
 
-type PendingUndo = Pick<WidgetBinding, "pendingUndoLineId" | "undoExpiresAt">;
-
-const NO_PENDING_UNDO: PendingUndo = { pendingUndoLineId: null, undoExpiresAt: null };
+const NO_PENDING_UNDO = { pendingUndoLineId: null, undoExpiresAt: null };
 
 function removeBinding(state: WidgetBinding[], widgetId: number): WidgetBinding[] {
   return state.filter((binding) => binding.widgetId !== widgetId);
-}
-
-function setPendingUndo(state: WidgetBinding[], widgetId: number, pendingUndo: PendingUndo): void {
-  const binding = state.find((candidate) => candidate.widgetId === widgetId);
-  if (binding) Object.assign(binding, pendingUndo);
 }
 
 export const widgetBindingsSlice = createSlice({
@@ -28,13 +21,20 @@ export const widgetBindingsSlice = createSlice({
     ],
     widgetRemoved: (state, { payload: widgetId }: PayloadAction<number>) => removeBinding(state, widgetId),
     widgetUndoOffered(state, { payload }: PayloadAction<{ widgetId: number; lineId: string; timestampMs: number }>) {
-      const undoExpiresAt = toTimestamp(payload.timestampMs + UNDO_TIMEOUT_MS);
-      setPendingUndo(state, payload.widgetId, { pendingUndoLineId: payload.lineId, undoExpiresAt });
+      const binding = state.find(({ widgetId }) => widgetId === payload.widgetId);
+      if (!binding) return;
+      binding.pendingUndoLineId = payload.lineId;
+      binding.undoExpiresAt = toTimestamp(payload.timestampMs + UNDO_TIMEOUT_MS);
     },
-    widgetUndoCleared: (state, { payload: widgetId }: PayloadAction<number>) =>
-      setPendingUndo(state, widgetId, NO_PENDING_UNDO),
   },
-  extraReducers: (builder) => builder.addCase(documentsLoaded, (_state, { payload }) => payload.documents.widgetBindings.data),
+  extraReducers: (builder) =>
+    builder
+      .addCase(documentsLoaded, (_state, { payload }) => payload.documents.widgetBindings.data)
+      .addCase(linesReopened, (state, { payload: { lineIds } }) => {
+        for (const binding of state) {
+          if (lineIds.some((lineId) => lineId === binding.pendingUndoLineId)) Object.assign(binding, NO_PENDING_UNDO);
+        }
+      }),
 });
 
-export const { widgetBound, widgetRemoved, widgetUndoOffered, widgetUndoCleared } = widgetBindingsSlice.actions;
+export const { widgetBound, widgetRemoved, widgetUndoOffered } = widgetBindingsSlice.actions;
