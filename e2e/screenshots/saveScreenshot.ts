@@ -1,6 +1,9 @@
+import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import type { Locator } from "@playwright/test";
+import { expect, type Locator } from "@playwright/test";
+
+import { compressPng } from "./compressPng";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../docs/screenshots");
 /** Exceeds the longest animation and the fake ad's response delay. */
@@ -15,5 +18,8 @@ export async function saveScreenshot(name: string, readyElement: Locator): Promi
     await document.fonts.ready;
   });
   await page.clock.runFor(SETTLE_DURATION_MS);
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`), animations: "disabled" });
+  const png = await page.screenshot({ animations: "disabled" });
+  await expect(readyElement, "readyElement must outlast the screenshot").toBeVisible();
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.png`), compressPng(png));
 }
