@@ -7,6 +7,7 @@ import { FakeAdSlot } from "./FakeAdSlot";
 import { browserDateTimeDialogs } from "./services/browserDateTimeDialogs";
 import { connectAlarmSound } from "./services/connectAlarmSound";
 import { connectSystemPages } from "./services/connectSystemPages";
+import { createBrowserFileDialogs } from "./services/createBrowserFileDialogs";
 import { persistStates } from "./services/persistStates";
 
 export type PreviewServices = ReturnType<typeof createPreviewServices>;
@@ -19,6 +20,7 @@ export function createPreviewServices(files: FakeFileStore) {
     appVersion: version,
     createId: () => crypto.randomUUID(),
     dateTimeDialogs: browserDateTimeDialogs,
+    fileDialogs: createBrowserFileDialogs(files),
   };
   const { adSlot, clock, eventQueue, lifecycle, missedReminderNotifier, network, permissions, reminderScheduler, widgets } =
     services;

@@ -1,9 +1,11 @@
 import type { AdSlot } from "./AdSlot";
 import type { AlarmSoundService } from "./AlarmSoundService";
 import type { AppLifecycle } from "./AppLifecycle";
+import type { ArchiveService } from "./ArchiveService";
 import type { AudioPlayback } from "./AudioPlayback";
 import type { Clock } from "./Clock";
 import type { DateTimeDialogs } from "./DateTimeDialogs";
+import type { FileDialogs } from "./FileDialogs";
 import type { FileStore } from "./FileStore";
 import type { Haptics } from "./Haptics";
 import type { LaunchService } from "./LaunchService";
@@ -21,12 +23,14 @@ export interface DeviceServices {
   adSlot: AdSlot;
   alarmSounds: AlarmSoundService;
   appVersion: string;
+  archives: ArchiveService;
   audioPlayback: AudioPlayback;
   clock: Clock;
   /** Returns a new UUID. */
   createId: () => string;
   dateTimeDialogs: DateTimeDialogs;
   eventQueue: NativeEventQueue;
+  fileDialogs: FileDialogs;
   files: FileStore;
   haptics: Haptics;
   launch: LaunchService;

@@ -2,10 +2,12 @@ import type { AdSlot } from "@/services/AdSlot";
 import type { DeviceServices } from "@/services/DeviceServices";
 
 import { FakeAlarmSoundService } from "./FakeAlarmSoundService";
+import { FakeArchiveService } from "./FakeArchiveService";
 import { FakeAudioPlayback } from "./FakeAudioPlayback";
 import { FakeClock } from "./FakeClock";
 import { FakeDateTimeDialogs } from "./FakeDateTimeDialogs";
 import { FakeEventQueue } from "./FakeEventQueue";
+import { FakeFileDialogs } from "./FakeFileDialogs";
 import { FakeFileStore } from "./FakeFileStore";
 import { FakeLaunchService } from "./FakeLaunchService";
 import { FakeLifecycle } from "./FakeLifecycle";
@@ -40,11 +42,13 @@ export function createFakeServices(files = new FakeFileStore()) {
     adSlot: AD_SLOT_WITHOUT_CONSENT,
     alarmSounds: new FakeAlarmSoundService(),
     appVersion: "1.2.3",
+    archives: new FakeArchiveService(files),
     audioPlayback: new FakeAudioPlayback(files),
     clock,
     createId: () => `id-${(idCount += 1)}`,
     dateTimeDialogs: new FakeDateTimeDialogs(),
     eventQueue,
+    fileDialogs: new FakeFileDialogs(files),
     files,
     haptics: { playEffect: () => {} },
     launch: new FakeLaunchService(),

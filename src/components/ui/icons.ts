@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 
 export type IconComponent = ComponentType<{ size: number; color: string; strokeWidth?: number }>;
 
+export { default as ArchiveBoxIcon } from "react-native-heroicons/outline/ArchiveBoxIcon";
 export { default as ArrowDownTrayIcon } from "react-native-heroicons/outline/ArrowDownTrayIcon";
 export { default as ArrowPathIcon } from "react-native-heroicons/outline/ArrowPathIcon";
 export { default as ArrowUpTrayIcon } from "react-native-heroicons/outline/ArrowUpTrayIcon";
@@ -21,6 +22,8 @@ export { default as ClockIcon } from "react-native-heroicons/outline/ClockIcon";
 export { default as Cog6ToothIcon } from "react-native-heroicons/outline/Cog6ToothIcon";
 export { default as DevicePhoneMobileIcon } from "react-native-heroicons/outline/DevicePhoneMobileIcon";
 export { default as DocumentDuplicateIcon } from "react-native-heroicons/outline/DocumentDuplicateIcon";
+export { default as DocumentIcon } from "react-native-heroicons/outline/DocumentIcon";
+export { default as DocumentTextIcon } from "react-native-heroicons/outline/DocumentTextIcon";
 export { default as EllipsisVerticalIcon } from "react-native-heroicons/outline/EllipsisVerticalIcon";
 export { default as ExclamationTriangleIcon } from "react-native-heroicons/outline/ExclamationTriangleIcon";
 export { default as GlobeAltIcon } from "react-native-heroicons/outline/GlobeAltIcon";
@@ -32,6 +35,7 @@ export { default as MusicalNoteIcon } from "react-native-heroicons/outline/Music
 export { default as PauseIcon } from "react-native-heroicons/outline/PauseIcon";
 export { default as PencilIcon } from "react-native-heroicons/outline/PencilIcon";
 export { default as PencilSquareIcon } from "react-native-heroicons/outline/PencilSquareIcon";
+export { default as PhotoIcon } from "react-native-heroicons/outline/PhotoIcon";
 export { default as PlayIcon } from "react-native-heroicons/outline/PlayIcon";
 export { default as PlusIcon } from "react-native-heroicons/outline/PlusIcon";
 export { default as QuestionMarkCircleIcon } from "react-native-heroicons/outline/QuestionMarkCircleIcon";

@@ -1,3 +1,4 @@
+import { backup } from "./backup";
 import { board } from "./board";
 import { capture } from "./capture";
 import { common } from "./common";
@@ -13,6 +14,7 @@ import { voice } from "./voice";
 import { widgets } from "./widgets";
 
 export const en = {
+  backup,
   board,
   capture,
   common,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ColourPicker } from "@/components/notes/ColourPicker";
 import { Screen } from "@/components/Screen";
-import { InformationCircleIcon, ShieldCheckIcon } from "@/components/ui/icons";
+import { ArrowDownTrayIcon, ArrowUpTrayIcon, InformationCircleIcon, ShieldCheckIcon } from "@/components/ui/icons";
 import { LinkRow } from "@/components/ui/LinkRow";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { PageContent } from "@/components/ui/Page";
@@ -37,6 +37,21 @@ export function SettingsScreen() {
           </ListGroup>
         </Section>
         <ReminderSettings />
+        <Section title={t("backup.section")}>
+          <ListGroup>
+            <LinkRow
+              icon={ArrowUpTrayIcon}
+              label={t("backup.export.title")}
+              onPress={() => router.navigate("/settings/backup")}
+            />
+            <LinkRow
+              icon={ArrowDownTrayIcon}
+              label={t("backup.import.title")}
+              description={t("backup.import.description")}
+              onPress={() => router.navigate("/settings/import")}
+            />
+          </ListGroup>
+        </Section>
         <ListGroup>
           {isPrivacyOptionsRequired && (
             <LinkRow icon={ShieldCheckIcon} label={t("settings.adPrivacyOptions")} onPress={showPrivacyOptions} />

@@ -4,10 +4,12 @@ import type { DeviceServices } from "@/services/DeviceServices";
 
 import { createAndroidAdSlot } from "./androidAdSlot";
 import { androidAlarmSounds } from "./androidAlarmSounds";
+import { androidArchives } from "./androidArchives";
 import { androidAudioPlayback } from "./androidAudioPlayback";
 import { createAndroidClock } from "./androidClock";
 import { androidDateTimeDialogs } from "./androidDateTimeDialogs";
 import { androidEventQueue } from "./androidEventQueue";
+import { androidFileDialogs } from "./androidFileDialogs";
 import { androidFileStore } from "./androidFileStore";
 import { androidHaptics } from "./androidHaptics";
 import { androidLaunch } from "./androidLaunch";
@@ -29,11 +31,13 @@ export function createAndroidServices(): DeviceServices {
     adSlot: createAndroidAdSlot(),
     alarmSounds: androidAlarmSounds,
     appVersion: getAppConfig().version,
+    archives: androidArchives,
     audioPlayback: androidAudioPlayback,
     clock: createAndroidClock(lifecycle),
     createId: randomUUID,
     dateTimeDialogs: androidDateTimeDialogs,
     eventQueue: androidEventQueue,
+    fileDialogs: androidFileDialogs,
     files: androidFileStore,
     haptics: androidHaptics,
     launch: androidLaunch,
