@@ -1,5 +1,5 @@
 import { expectOpenLines } from "./support/checklist";
-import { expect, test } from "./support/test";
+import { test } from "./support/test";
 
 test.beforeEach(({ app }) => app.open("sample", "/note/pills"));
 

@@ -41,6 +41,7 @@ test("ringing alarms", async ({ app, panel }) => {
   await panel.getButton("Dismiss").click();
   await panel.getButton("Advance to next reminder").click();
   await saveScreenshot("ringing", app.getButton("Snooze 10 min"));
-  await panel.getButton("Advance to next reminder").click();
+  // A pointer press moves the focus, and the modal's focus trap then scrolls the panel away before the release.
+  await panel.getButton("Advance to next reminder").dispatchEvent("click");
   await saveScreenshot("ringing-several", app.getText("1 more alarm is ringing"));
 });

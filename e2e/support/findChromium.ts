@@ -5,13 +5,13 @@ const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "goog
 
 /** Returns `CHROMIUM_PATH` if it is set, or else the path of the first Chromium executable on `PATH`. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = "" } = process.env;
-  if (CHROMIUM_PATH) {
-    if (!existsSync(CHROMIUM_PATH)) throw new Error(`CHROMIUM_PATH is "${CHROMIUM_PATH}", which does not exist`);
-    return CHROMIUM_PATH;
+  const configuredPath = process.env.CHROMIUM_PATH;
+  if (configuredPath) {
+    if (!existsSync(configuredPath)) throw new Error(`CHROMIUM_PATH is "${configuredPath}", which does not exist`);
+    return configuredPath;
   }
 
-  const directories = PATH.split(path.delimiter);
+  const directories = (process.env.PATH ?? "").split(path.delimiter);
   const candidatePaths = EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => path.join(directory, name)));
   const executablePath = candidatePaths.find((candidatePath) => existsSync(candidatePath));
   if (!executablePath) {
