@@ -44,8 +44,13 @@ const BLOCKED_PERMISSIONS = [
   "me.everything.badger.permission.BADGE_COUNT_WRITE",
 ];
 
-/** The consent form of the ad SDK requires it. The rules for WorkManager ship with modules/stickler. */
-const AD_CONSENT_KEEP_RULE = "-keep class com.google.android.gms.internal.consent_sdk.** { *; }";
+/** The rules for WorkManager ship with modules/stickler. */
+const R8_RULES = [
+  // The consent form of the ad SDK requires it.
+  "-keep class com.google.android.gms.internal.consent_sdk.** { *; }",
+  // Expo derives an error code such as ERR_PICKER_CANCELLED from the class name of the exception.
+  "-keepnames class * extends expo.modules.kotlin.exception.CodedException",
+].join("\n");
 
 // `version` defaults to the one in package.json.
 const config: ExpoConfig = {
@@ -74,7 +79,7 @@ const config: ExpoConfig = {
     ["expo-audio", { enableBackgroundPlayback: false }],
     [
       "expo-build-properties",
-      { android: { minSdkVersion: 26, enableMinifyInReleaseBuilds: true, extraProguardRules: AD_CONSENT_KEEP_RULE } },
+      { android: { minSdkVersion: 26, enableMinifyInReleaseBuilds: true, extraProguardRules: R8_RULES } },
     ],
     ["expo-dev-client", { addGeneratedScheme: false }],
     ["expo-font", { fonts: FONT_PATHS }],

@@ -20,10 +20,11 @@ describe("Gradle project", () => {
     expect(project.readText("android/gradle.properties").split("\n")).toContain(property);
   });
 
-  it("keeps the consent classes of the ad SDK in a minified build", () => {
-    expect(project.readText("android/app/proguard-rules.pro")).toContain(
-      "-keep class com.google.android.gms.internal.consent_sdk.** { *; }",
-    );
+  it.each([
+    ["the consent classes of the ad SDK", "-keep class com.google.android.gms.internal.consent_sdk.** { *; }"],
+    ["the error codes of Expo modules", "-keepnames class * extends expo.modules.kotlin.exception.CodedException"],
+  ])("keeps %s in a minified build", (_description, expectedRule) => {
+    expect(project.readText("android/app/proguard-rules.pro").split("\n")).toContain(expectedRule);
   });
 
   it("loads native libraries from the APK, so that the app starts before the first unlock", () => {
