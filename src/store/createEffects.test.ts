@@ -1,6 +1,7 @@
 import { runPendingTasks } from "~/test/support/startProcess";
 import { NOTE_ID, startDevice } from "~/test/support/TestDevice";
 
+import { shareReceived } from "./launch/launchSlice";
 import { disableChecklist, editNote } from "./notes/noteThunks";
 import { settingsChanged } from "./settings/settingsSlice";
 
@@ -83,4 +84,13 @@ it("reloads the runtime on a resume in another time zone", async () => {
   await device.resumeApp();
 
   expect(device.services.lifecycle.reloadCount).toBe(1);
+});
+
+it("postpones the reload while a share is open", async () => {
+  device.services.lifecycle.isTimeZoneChanged = true;
+  await device.dispatch(shareReceived({ id: "share-1", text: "text", subject: "" }));
+
+  await device.resumeApp();
+
+  expect(device.services.lifecycle.reloadCount).toBe(0);
 });

@@ -68,7 +68,9 @@ export function resumeApp(): AppThunk<Promise<void>> {
     // To the user, opening the app is a launch even when its process is still alive.
     if (selectActiveReminders(getState()).some(({ hasScheduleError }) => hasScheduleError)) await effects.rescheduleReminders();
     const isSaved = await effects.flushChanges();
-    // Hermes caches the time zone for the life of the runtime.
-    if (isSaved && lifecycle.hasTimeZoneChanged()) await lifecycle.reloadRuntime();
+    const { pendingShares, isRecordingRequested } = getState().launch;
+    const hasLaunchRequest = pendingShares.length > 0 || isRecordingRequested;
+    // Hermes caches the time zone for the life of the runtime. A reload discards whatever is held only in memory.
+    if (isSaved && !hasLaunchRequest && lifecycle.hasTimeZoneChanged()) await lifecycle.reloadRuntime();
   };
 }

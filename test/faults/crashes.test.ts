@@ -18,6 +18,7 @@ const INITIAL_DOCUMENTS = {
     createNoteFixture({ id: "voice", body: "tea\njam", audioPath: AUDIO_PATH }),
   ],
   reminders: [createReminderFixture({ lineId: "milk", fireAt: "2027-01-13T14:00:00.000Z" })],
+  widgetBindings: [{ widgetId: 1, noteId: "note-1", pendingUndoLineId: null, undoExpiresAt: null }],
 };
 
 /** Returns one string for each thing that the user can see: a word, a line's state, a recording, a reminder or a widget. */
@@ -31,6 +32,7 @@ function listVisibleItems({ state, services }) {
     ...notes.map(({ audioPath }) => audioPath).filter((audioPath) => services.files.contents.has(audioPath)),
     ...selectActiveReminders(state).map(({ id }) => `reminder ${id}`),
     ...state.widgetBindings.map(({ widgetId, noteId }) => `widget ${widgetId} on ${noteId}`),
+    ...state.widgetBindings.map(({ widgetId, pendingUndoLineId }) => `widget ${widgetId} undo=${pendingUndoLineId}`),
   ];
 }
 
