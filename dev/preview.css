@@ -36,9 +36,13 @@ body > div > * {
   pointer-events: auto;
 }
 
-/* Android has no focus outline or permanent scroll bar, and its multiline inputs grow with their text. */
+/* As on Android: no permanent scroll bar or focus outline, icons keep their size, and inputs grow with their text. */
 body > div * {
   scrollbar-width: none;
+}
+
+svg {
+  flex-shrink: 0;
 }
 
 body > div :is(input, textarea) {

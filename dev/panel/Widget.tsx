@@ -1,3 +1,5 @@
+import DocumentPlusIcon from "react-native-heroicons/outline/DocumentPlusIcon";
+
 import { CheckboxMark } from "@/components/notes/CheckboxMark";
 import type { ChecklistSnapshot } from "@/domain/widget/widgetSnapshot";
 import { notePalettes } from "@/theme";
@@ -47,6 +49,7 @@ export function Widget({ widgetId, launch, widgets }: WidgetProps) {
     return (
       <article aria-label="Widget" className="widget widget-message">
         <button onClick={() => launch.sendRequest({ type: "configureWidget", widgetId })}>
+          <DocumentPlusIcon size={28} color="currentColor" />
           {view ? "Note removed — tap to choose another" : "Tap to choose a note"}
         </button>
       </article>

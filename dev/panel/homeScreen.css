@@ -105,6 +105,10 @@
   color: #b0b8d8;
 
   & button {
+    display: grid;
+    place-content: center;
+    justify-items: center;
+    gap: 8px;
     width: 100%;
     min-height: 110px;
     text-align: center;

@@ -26,7 +26,7 @@ export function connectSystemPages(permissions: FakePermissionService, adSlot: F
   permissions.state.update({ openSettingsPage: null });
   permissions.state.subscribe(() => {
     const { openSettingsPage } = permissions.state.get();
-    if (openSettingsPage) void showSettingsPage(permissions, openSettingsPage);
+    if (openSettingsPage && !document.querySelector("dialog")) void showSettingsPage(permissions, openSettingsPage);
   });
   adSlot.privacyOptionRequests.subscribe(() =>
     showSystemDialog("Privacy options", <p>On a phone, Google’s consent form opens here.</p>),

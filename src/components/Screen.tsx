@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { retrySave } from "@/store/lifecycleThunks";
+import { spacing } from "@/theme";
 
 import { Toast } from "./Toast";
 import { Banner } from "./ui/Banner";
@@ -31,11 +32,12 @@ export function Screen({ header, footer, children, isFullWidth, avoidsKeyboard =
         {children}
         {isFocused && <Toast followsKeyboard={!avoidsKeyboard} />}
       </View>
-      {footer}
+      {footer ?? <View style={styles.bottomMargin} />}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  bottomMargin: { height: spacing.md },
 });

@@ -30,7 +30,7 @@ export function Toast({ followsKeyboard }: { followsKeyboard: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  container: { position: "absolute", left: spacing.lg, right: spacing.lg, bottom: spacing.sm, alignItems: "center" },
+  container: { position: "absolute", left: spacing.md, right: spacing.md, bottom: 0, alignItems: "center" },
   nonInteractive: { pointerEvents: "none" },
   toast: {
     width: "100%",

@@ -11,13 +11,22 @@ interface BadgeProps {
   icon: IconComponent;
   label: string;
   colour: string;
+  fillColour?: string;
   accessibleName?: string;
   role?: "button" | "link";
   onPress?: () => void;
 }
 
 /** A small label on a note. */
-export function Badge({ icon: Icon, label, colour, accessibleName, role = "button", onPress }: BadgeProps) {
+export function Badge({
+  icon: Icon,
+  label,
+  colour,
+  fillColour = colours.noteControlFill,
+  accessibleName,
+  role = "button",
+  onPress,
+}: BadgeProps) {
   const content = (
     <>
       <Icon size={13} color={colour} strokeWidth={2} />
@@ -26,14 +35,15 @@ export function Badge({ icon: Icon, label, colour, accessibleName, role = "butto
       </AppText>
     </>
   );
-  if (!onPress) return <View style={styles.badge}>{content}</View>;
+  const badgeStyle = [styles.badge, { backgroundColor: fillColour }];
+  if (!onPress) return <View style={badgeStyle}>{content}</View>;
   return (
     <Pressable
       role={role}
       aria-label={accessibleName}
       hitSlop={{ top: getHitSlop(BADGE_HEIGHT), bottom: getHitSlop(BADGE_HEIGHT) }}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.badge, pressed && surfaces.pressed]}
+      style={({ pressed }) => [badgeStyle, pressed && surfaces.pressed]}
     >
       {content}
     </Pressable>
@@ -50,11 +60,11 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    gap: 3,
+    paddingStart: 6,
+    paddingEnd: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: BADGE_HEIGHT / 2,
-    backgroundColor: colours.noteControlFill,
   },
   label: { flexShrink: 1 },
   group: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },

@@ -10,6 +10,8 @@ import { colours, notePalettes, spacing } from "@/theme";
 import { CheckboxMark } from "./CheckboxMark";
 import { HighlightedText } from "./HighlightedText";
 
+const CHECKBOX_SIZE = 14;
+
 interface CardContentProps {
   note: Note;
   lines: readonly ChecklistLine[];
@@ -30,6 +32,12 @@ function CardText({ lineCount, isDone = false, children }: { lineCount: number; 
   );
 }
 
+/** An empty box is a plain view: the Board shows dozens, and each SVG is drawn into its own bitmap. */
+function CardCheckbox({ isChecked, colour }: { isChecked: boolean; colour: string }) {
+  if (isChecked) return <CheckboxMark isChecked colour={colour} size={CHECKBOX_SIZE} />;
+  return <View style={[styles.emptyCheckbox, { borderColor: colour }]} />;
+}
+
 /** The `rows` of a card: body text, or checklist lines with their checkboxes. */
 export function CardContent({ note, lines, rows, searchTerms }: CardContentProps) {
   const { t } = useTranslation();
@@ -44,7 +52,7 @@ export function CardContent({ note, lines, rows, searchTerms }: CardContentProps
     <View style={styles.rows}>
       {rows.map(({ text, done }, index) => (
         <View key={index} style={styles.row}>
-          {note.isChecklist && <CheckboxMark isChecked={done} colour={notePalettes[note.colour].accent} size={14} />}
+          {note.isChecklist && <CardCheckbox isChecked={done} colour={notePalettes[note.colour].accent} />}
           <CardText lineCount={isSearching ? 3 : 1} isDone={done}>
             <HighlightedText text={text} terms={searchTerms} />
           </CardText>
@@ -57,6 +65,7 @@ export function CardContent({ note, lines, rows, searchTerms }: CardContentProps
 const styles = StyleSheet.create({
   rows: { gap: spacing.xs },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  emptyCheckbox: { width: CHECKBOX_SIZE, height: CHECKBOX_SIZE, borderRadius: 4.5, borderWidth: 1 },
   text: { flexShrink: 1 },
   done: { color: colours.noteTextDone, textDecorationLine: "line-through" },
 });

@@ -1,36 +1,39 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing } from "@/theme";
 
 import { NoteCard, type NoteCardProps } from "./NoteCard";
 
-const MIN_COLUMN_COUNT = 2;
-const MIN_WIDE_COLUMN_WIDTH = 200;
+/** Every narrower grid has the same columns as this one, so a phone needs no second render after layout. */
+const MIN_GRID_WIDTH = 560;
+const MIN_COLUMN_WIDTH = 200;
 
 interface NoteGridProps extends Omit<NoteCardProps, "noteId"> {
   noteIds: string[];
 }
 
-function getColumnCount(gridWidth: number): number {
-  return Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / MIN_WIDE_COLUMN_WIDTH));
+/** Returns two columns on a phone, one with very large text, and more on a wide screen. */
+function getColumnCount(gridWidth: number, fontScale: number): number {
+  return Math.max(1, Math.floor(gridWidth / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))));
 }
 
 export function NoteGrid({ noteIds, ...cardProps }: NoteGridProps) {
   const listRef = useRef<FlashListRef<string>>(null);
-  const [columnCount, setColumnCount] = useState(MIN_COLUMN_COUNT);
+  const { fontScale } = useWindowDimensions();
+  const [gridWidth, setGridWidth] = useState(MIN_GRID_WIDTH);
   const firstNoteId = noteIds[0];
 
   // A new note, or a new search, puts a different card first.
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [firstNoteId]);
 
   return (
-    <View style={styles.grid} onLayout={(event) => setColumnCount(getColumnCount(event.nativeEvent.layout.width))}>
+    <View style={styles.grid} onLayout={(event) => setGridWidth(Math.max(MIN_GRID_WIDTH, event.nativeEvent.layout.width))}>
       <FlashList
         ref={listRef}
         masonry
-        numColumns={columnCount}
+        numColumns={getColumnCount(gridWidth, fontScale)}
         data={noteIds}
         keyExtractor={(noteId) => noteId}
         renderItem={({ item: noteId }) => <NoteCard noteId={noteId} {...cardProps} />}

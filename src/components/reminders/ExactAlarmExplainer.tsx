@@ -12,7 +12,7 @@ import { Page, PageActions } from "@/components/ui/Page";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useAppActiveChange } from "@/hooks/useAppActiveChange";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
-import { openExactAlarmSettings } from "@/store/permissions/permissionThunks";
+import { openExactAlarmSettings, requestNotificationsOnce } from "@/store/permissions/permissionThunks";
 import { colours, spacing } from "@/theme";
 
 interface ExactAlarmExplainerProps {
@@ -35,9 +35,11 @@ export function ExactAlarmExplainer({ onBack, onOpenSettings, onFinish }: ExactA
     if (hasAccess) handleAccessGranted();
   }, [hasAccess]);
 
-  function openSettings(): void {
+  async function openSettings(): Promise<void> {
+    // Saving the first reminder shows this prompt, and the settings page would cover it.
+    await dispatch(requestNotificationsOnce());
     onOpenSettings?.();
-    void dispatch(openExactAlarmSettings());
+    await dispatch(openExactAlarmSettings());
   }
 
   return (

@@ -7,8 +7,11 @@ import type { Reminder } from "@/domain/reminders/reminder";
 import { useCurrentMinute } from "@/hooks/useCurrentMinute";
 import { useServices } from "@/hooks/useServices";
 import { formatReminder } from "@/i18n/reminderLabels";
+import { colours } from "@/theme";
 
 import { STRENGTH_ICONS } from "./strengthIcons";
+
+const WARNING_PROPS = { icon: ExclamationTriangleIcon, colour: colours.warning, fillColour: colours.noteText };
 
 interface ReminderBadgesProps {
   reminder: Reminder;
@@ -31,15 +34,12 @@ export function ReminderBadges({ reminder, colour, onEdit }: ReminderBadgesProps
         colour={colour}
         onPress={onEdit}
       />
-      {reminder.hasScheduleError && (
-        <Badge icon={ExclamationTriangleIcon} label={t("reminders.scheduleError")} colour={colour} onPress={onEdit} />
-      )}
+      {reminder.hasScheduleError && <Badge {...WARNING_PROPS} label={t("reminders.scheduleError")} onPress={onEdit} />}
       {!reminder.hasScheduleError && !reminder.exact && (
         <Badge
+          {...WARNING_PROPS}
           role="link"
-          icon={ExclamationTriangleIcon}
           label={t("reminders.mayBeLate")}
-          colour={colour}
           onPress={() => router.navigate("/exact-alarms")}
         />
       )}

@@ -49,6 +49,6 @@ export function StrengthPicker({ selectedStrength, onSelect }: StrengthPickerPro
 const styles = StyleSheet.create({
   options: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   option: { flexGrow: 1, minWidth: "46%", gap: 2, padding: spacing.md, borderRadius: radii.card },
-  selectedOption: { borderColor: colours.link, backgroundColor: colours.primaryTint },
+  selectedOption: { borderColor: colours.link, backgroundColor: colours.selectedFill },
   titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 });

@@ -45,6 +45,7 @@ export function Button({ label, onPress, variant = "primary", icon: Icon, isDisa
 
 const styles = StyleSheet.create({
   button: {
+    flexGrow: 1,
     minHeight: sizes.button,
     flexDirection: "row",
     alignItems: "center",

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 
+import { useIsHeightCompact } from "@/hooks/useIsHeightCompact";
 import { colours, surfaces } from "@/theme";
 
 import type { IconComponent } from "./icons";
@@ -21,14 +22,20 @@ interface HaloIconProps {
 /** The illustration of a full-screen message: an icon on an indigo tile inside two translucent rings. */
 export function HaloIcon({ icon: Icon, isPulsing = false }: HaloIconProps) {
   const isAnimated = !useReducedMotion() && isPulsing;
+  const isHeightCompact = useIsHeightCompact();
+  const tile = (
+    <View style={[styles.tile, surfaces.primary]}>
+      <Icon size={46} color={colours.textPrimary} />
+    </View>
+  );
+  if (isHeightCompact) return tile;
+
   return (
     <View style={styles.illustration}>
       <Animated.View style={[styles.outerRing, isAnimated && PULSE_ANIMATION]}>
         <View style={styles.innerRing} />
       </Animated.View>
-      <View style={[styles.tile, surfaces.primary]}>
-        <Icon size={46} color={colours.textPrimary} />
-      </View>
+      {tile}
     </View>
   );
 }

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
+    paddingVertical: spacing.md,
   },
   pressed: { backgroundColor: colours.controlFill },
   text: { flex: 1 },

@@ -20,10 +20,12 @@ interface SheetProps {
   /** Called after the exit animation. The parent then unmounts the sheet. */
   onClosed: () => void;
   children: (closeSheet: () => void) => ReactNode;
+  /** Stays visible below `children` when they scroll. */
+  renderFooter?: (closeSheet: () => void) => ReactNode;
 }
 
 /** A bottom sheet that slides up when mounted, and closes on a drag, a backdrop press or Android Back. */
-export function Sheet({ title, subtitle, onClosed, children }: SheetProps) {
+export function Sheet({ title, subtitle, onClosed, children, renderFooter }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [isClosing, setIsClosing] = useState(false);
@@ -62,7 +64,12 @@ export function Sheet({ title, subtitle, onClosed, children }: SheetProps) {
       </Animated.View>
       <Animated.View
         onLayout={(event) => sheetHeight.set(event.nativeEvent.layout.height)}
-        style={[styles.sheet, { marginTop: insets.top + spacing.xl }, isClosing && styles.closing, slideStyle]}
+        style={[
+          styles.sheet,
+          { marginTop: insets.top + spacing.xl, paddingBottom: insets.bottom },
+          isClosing && styles.closing,
+          slideStyle,
+        ]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.header}>
@@ -77,9 +84,8 @@ export function Sheet({ title, subtitle, onClosed, children }: SheetProps) {
             ) : null}
           </View>
         </GestureDetector>
-        <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-          {children(closeSheet)}
-        </ScrollView>
+        <ScrollView contentContainerStyle={styles.content}>{children(closeSheet)}</ScrollView>
+        {renderFooter && <View style={[styles.content, styles.footer]}>{renderFooter(closeSheet)}</View>}
       </Animated.View>
     </OverlayWindow>
   );
@@ -108,5 +114,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colours.sheetHandle,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm },
 });

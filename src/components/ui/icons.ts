@@ -32,6 +32,7 @@ export { default as ListBulletIcon } from "react-native-heroicons/outline/ListBu
 export { default as MagnifyingGlassIcon } from "react-native-heroicons/outline/MagnifyingGlassIcon";
 export { default as MicrophoneIcon } from "react-native-heroicons/outline/MicrophoneIcon";
 export { default as MusicalNoteIcon } from "react-native-heroicons/outline/MusicalNoteIcon";
+export { default as NoSymbolIcon } from "react-native-heroicons/outline/NoSymbolIcon";
 export { default as PauseIcon } from "react-native-heroicons/outline/PauseIcon";
 export { default as PencilIcon } from "react-native-heroicons/outline/PencilIcon";
 export { default as PencilSquareIcon } from "react-native-heroicons/outline/PencilSquareIcon";

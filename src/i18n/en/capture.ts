@@ -17,7 +17,7 @@ export const capture = {
     confirm: "Confirm",
     addToList: "Add to “{{title}}”",
     existingList: "You already have this list",
-    existingListDetail: "Ticked lines that match are unticked",
+    existingListDetail: "Lines you already ticked come back",
     replacesReminder: "Replaces that list’s reminder",
     saveAsPlainText: "Save as plain text",
     warnings: {

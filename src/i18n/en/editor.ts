@@ -6,6 +6,7 @@ export const editor = {
   bodyPlaceholder: "Write something…",
   count: "{{openCount}} left · {{doneCount}} done",
   addLine: "Add a line",
+  showEarlierLines: "Show {{count}} earlier lines",
   lineText: "Line text",
   editLine: "Edit {{text}}",
   emptyLine: "Empty line",

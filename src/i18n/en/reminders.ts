@@ -33,6 +33,7 @@ export const reminders = {
     done: "Done",
     snooze: "Snooze 10 min",
     dismiss: "Dismiss",
+    due: "Due {{occurrence}}",
     alreadyDone: "Already ticked at {{time}}",
     otherAlarms_one: "1 more alarm is ringing",
     otherAlarms_other: "{{count}} more alarms are ringing",

@@ -19,7 +19,7 @@ function AdAttempt({ isOnline }: { isOnline: boolean }) {
   useEffect(() => {
     if (!isOnline) return;
     adSlot.load().then(
-      (canRequestAds) => setStatus(canRequestAds ? "requesting" : "collapsed"),
+      (canRequestAds) => setStatus((current) => (canRequestAds && current !== "collapsed" ? "requesting" : "collapsed")),
       () => setStatus("collapsed"),
     );
     return adSlot.subscribe((event) => setStatus(event === "loaded" ? "loaded" : "collapsed"));

@@ -14,6 +14,7 @@ import { AdBanner } from "./AdBanner";
 import { BoardEmptyState } from "./BoardEmptyState";
 import { BoardHeader } from "./BoardHeader";
 import { CaptureBar } from "./CaptureBar";
+import { FilterChips } from "./FilterChips";
 import { NoteActionsSheet } from "./NoteActionsSheet";
 
 export function BoardScreen() {
@@ -41,11 +42,8 @@ export function BoardScreen() {
   );
 
   return (
-    <Screen
-      isFullWidth
-      header={<BoardHeader noteCount={noteCount} filter={filter} onSelectFilter={setSelectedFilter} />}
-      footer={footer}
-    >
+    <Screen isFullWidth header={<BoardHeader hasNotes={noteCount > 0} />} footer={footer}>
+      {noteCount > 0 && <FilterChips noteCount={noteCount} selectedFilter={filter} onSelect={setSelectedFilter} />}
       {noteIds.length === 0 ? (
         <BoardEmptyState filter={filter} />
       ) : (

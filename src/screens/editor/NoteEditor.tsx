@@ -12,7 +12,7 @@ import { ChecklistToggle } from "./ChecklistToggle";
 import type { EditedNote } from "./editedNote";
 import { EditorMenu } from "./EditorMenu";
 import { EditorToolbar } from "./EditorToolbar";
-import { ReminderSheet } from "./ReminderSheet";
+import { StoredReminderSheet } from "./StoredReminderSheet";
 import { TextEditor } from "./TextEditor";
 
 interface NoteEditorProps {
@@ -48,7 +48,7 @@ export function NoteEditor({ noteId, colour, isChecklist, focusedLineId, onDelet
         {isChecklist ? <ChecklistEditor note={note} initialLineId={focusedLineId} /> : <TextEditor note={note} />}
       </NoteSurface>
       {reminderTarget && (
-        <ReminderSheet target={reminderTarget} isChecklist={isChecklist} onClosed={() => setReminderTarget(null)} />
+        <StoredReminderSheet target={reminderTarget} isChecklist={isChecklist} onClosed={() => setReminderTarget(null)} />
       )}
     </Screen>
   );

@@ -1,12 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ReminderForm } from "@/components/reminders/ReminderForm";
+import { ReminderSheet } from "@/components/reminders/ReminderSheet";
 import { STRENGTH_ICONS } from "@/components/reminders/strengthIcons";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
 import { ArrowPathIcon, BellIcon, ClockIcon } from "@/components/ui/icons";
 import { Section } from "@/components/ui/Section";
-import { Sheet } from "@/components/ui/Sheet";
 import { TextButton } from "@/components/ui/TextButton";
 import type { NoteDraft } from "@/domain/notes/noteDraft";
 import type { ReminderDraft } from "@/domain/reminders/reminder";
@@ -57,18 +56,16 @@ export function DraftReminder({ draft: { title, isChecklist, reminder }, onChang
         )}
       </ChipGroup>
       {isSheetOpen && (
-        <Sheet title={t("reminders.sheetTitle")} subtitle={title} onClosed={() => setIsSheetOpen(false)}>
-          {(closeSheet) => (
-            <ReminderForm
-              existingDraft={reminder}
-              reopenedTarget={isChecklist ? "checklist" : null}
-              onSubmit={(editedReminder) => {
-                onChange(editedReminder);
-                closeSheet();
-              }}
-            />
-          )}
-        </Sheet>
+        <ReminderSheet
+          subtitle={title}
+          existingDraft={reminder}
+          reopenedTarget={isChecklist ? "checklist" : null}
+          onSubmit={(editedReminder, closeSheet) => {
+            onChange(editedReminder);
+            closeSheet();
+          }}
+          onClosed={() => setIsSheetOpen(false)}
+        />
       )}
     </Section>
   );

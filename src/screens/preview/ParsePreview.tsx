@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
@@ -9,6 +9,7 @@ import { Screen } from "@/components/Screen";
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { PageActions } from "@/components/ui/Page";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Section } from "@/components/ui/Section";
@@ -19,6 +20,7 @@ import { resolveDraft } from "@/domain/reminders/reminderDraft";
 import { truncateText } from "@/domain/text/textLimits";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { useCurrentMinute } from "@/hooks/useCurrentMinute";
+import { useIsHeightCompact } from "@/hooks/useIsHeightCompact";
 import { useServices } from "@/hooks/useServices";
 import { addDraftToChecklist, createNoteFromDraft } from "@/store/notes/captureThunks";
 import { colours, spacing } from "@/theme";
@@ -46,6 +48,7 @@ export function ParsePreview({ input, onInputConsumed, onFinish }: ParsePreviewP
   const [colour, setColour] = useState(useAppSelector((state) => state.settings.defaultColour));
   // Disables the buttons, so that a second press during the screen transition does not save a second note.
   const [isInputConsumed, setIsInputConsumed] = useState(false);
+  const SecondaryActions = useIsHeightCompact() ? ButtonRow : Fragment;
   const isReminderInPast = draft.reminder !== null && resolveDraft(draft.reminder, now).error !== null;
 
   function consumeInput(): void {
@@ -73,13 +76,15 @@ export function ParsePreview({ input, onInputConsumed, onFinish }: ParsePreviewP
         isDisabled={isInputConsumed || isReminderInPast}
         onPress={() => saveDraft(draft)}
       />
-      <Button
-        variant="secondary"
-        label={t("capture.preview.saveAsPlainText")}
-        isDisabled={isInputConsumed}
-        onPress={() => saveDraft(plainDraft)}
-      />
-      <Button variant="plain" label={t("common.cancel")} isDisabled={isInputConsumed} onPress={discardInput} />
+      <SecondaryActions>
+        <Button
+          variant="secondary"
+          label={t("capture.preview.saveAsPlainText")}
+          isDisabled={isInputConsumed}
+          onPress={() => saveDraft(plainDraft)}
+        />
+        <Button variant="plain" label={t("common.cancel")} isDisabled={isInputConsumed} onPress={discardInput} />
+      </SecondaryActions>
     </PageActions>
   );
 

@@ -12,6 +12,7 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import { useCurrentMinute } from "@/hooks/useCurrentMinute";
 import { useServices } from "@/hooks/useServices";
 import { formatTime } from "@/i18n/dateTimeFormats";
+import { formatOccurrence } from "@/i18n/reminderLabels";
 import { selectNote } from "@/store/notes/noteSelectors";
 import { selectReminderTitle, selectTargetLines } from "@/store/reminders/reminderSelectors";
 import { selectReminderDetail } from "@/store/reminders/selectScheduleRequests";
@@ -53,14 +54,22 @@ export function ReminderAlarmCard({ reminder }: { reminder: Reminder }) {
   const detail = useAppSelector((state) => selectReminderDetail(state, reminder));
   const doneAt = useAppSelector((state) => getTargetDoneAt(selectTargetLines(state, reminder)));
   const wasDoneToday = doneAt !== null && isSameLocalDate(new Date(doneAt), now);
+  const dueAt = new Date(reminder.fireAt);
 
   return (
-    <AlarmCard
-      colour={colour}
-      title={title}
-      detail={wasDoneToday ? t("reminders.ringing.alreadyDone", { time: formatTime(new Date(doneAt), preferences) }) : detail}
-      isLineDone={reminder.lineId === null ? undefined : doneAt !== null}
-    />
+    <>
+      <AlarmCard
+        colour={colour}
+        title={title}
+        detail={wasDoneToday ? t("reminders.ringing.alreadyDone", { time: formatTime(new Date(doneAt), preferences) }) : detail}
+        isLineDone={reminder.lineId === null ? undefined : doneAt !== null}
+      />
+      {dueAt < now && (
+        <AppText variant="chip" colour={colours.textSecondary} isCentred>
+          {t("reminders.ringing.due", { occurrence: formatOccurrence(dueAt, now, preferences) })}
+        </AppText>
+      )}
+    </>
   );
 }
 

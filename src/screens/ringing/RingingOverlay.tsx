@@ -17,7 +17,7 @@ export function RingingOverlay() {
   const schedulerKey = reminder ? { reminderId: reminder.id, osAlarmId: reminder.osAlarmId } : TEST_ALARM;
   return (
     <OverlayWindow onRequestClose={() => launch.returnToCaller()}>
-      <RingingScreen schedulerKey={schedulerKey} otherAlarmCount={otherReminders.length}>
+      <RingingScreen key={schedulerKey.reminderId} schedulerKey={schedulerKey} otherAlarmCount={otherReminders.length}>
         {reminder ? <ReminderAlarmCard reminder={reminder} /> : <TestAlarmCard />}
       </RingingScreen>
     </OverlayWindow>

@@ -1,9 +1,10 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { HaloIcon } from "@/components/ui/HaloIcon";
 import { BellAlertIcon, CheckIcon } from "@/components/ui/icons";
 import { Page, PageActions } from "@/components/ui/Page";
@@ -13,6 +14,9 @@ import { useServices } from "@/hooks/useServices";
 import { formatTime } from "@/i18n/dateTimeFormats";
 import { applyReminderAction, type SchedulerKey } from "@/store/reminders/applyReminderAction";
 import { colours, spacing } from "@/theme";
+
+/** A press meant for the previous screen or the previous alarm must not mark an unseen line done. */
+const BUTTON_ENABLE_DELAY_MS = 500;
 
 interface RingingScreenProps {
   schedulerKey: SchedulerKey;
@@ -25,6 +29,12 @@ export function RingingScreen({ schedulerKey, otherAlarmCount, children }: Ringi
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const time = formatTime(useCurrentMinute(), useServices().locale.getPreferences());
+  const [areButtonsEnabled, setAreButtonsEnabled] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setAreButtonsEnabled(true), BUTTON_ENABLE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   return (
     <Page>
@@ -47,19 +57,20 @@ export function RingingScreen({ schedulerKey, otherAlarmCount, children }: Ringi
           icon={CheckIcon}
           label={t("reminders.ringing.done")}
           onPress={() => dispatch(applyReminderAction(schedulerKey, "done"))}
+          isDisabled={!areButtonsEnabled}
           style={styles.doneButton}
         />
-        <View style={styles.secondaryButtons}>
+        <ButtonRow>
           {(["snooze", "dismiss"] as const).map((action) => (
             <Button
               key={action}
               variant="secondary"
               label={t(`reminders.ringing.${action}`)}
               onPress={() => dispatch(applyReminderAction(schedulerKey, action))}
-              style={styles.secondaryButton}
+              isDisabled={!areButtonsEnabled}
             />
           ))}
-        </View>
+        </ButtonRow>
       </PageActions>
     </Page>
   );
@@ -69,6 +80,4 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: "center", gap: spacing.xl, padding: spacing.xl },
   icon: { alignItems: "center" },
   doneButton: { minHeight: 64 },
-  secondaryButtons: { flexDirection: "row", gap: spacing.sm },
-  secondaryButton: { flex: 1 },
 });

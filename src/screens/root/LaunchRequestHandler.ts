@@ -1,10 +1,10 @@
-import { router } from "expo-router";
+import { type Href, useRouter } from "expo-router";
 import { useEffect } from "react";
 
-import { useAppDispatch } from "@/hooks/useAppStore";
+import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { useServices } from "@/hooks/useServices";
 import { i18n } from "@/i18n";
-import { getNoteHref, openNote } from "@/navigation/routes";
+import { getNoteHref } from "@/navigation/routes";
 import type { LaunchRequest } from "@/services/LaunchService";
 import { recordingRequested, shareReceived } from "@/store/launch/launchSlice";
 import { appendBlankLine } from "@/store/lines/lineThunks";
@@ -12,36 +12,36 @@ import { selectNote } from "@/store/notes/noteSelectors";
 import { toastShown } from "@/store/toast/toastSlice";
 import type { AppThunk } from "@/store/types";
 
-function openShare(text: string, subject: string): AppThunk {
+function acceptShare(text: string, subject: string): AppThunk<Href | null> {
   return (dispatch, _getState, { services }) => {
     if (text.trim() === "") {
       dispatch(toastShown({ message: i18n.t("toasts.shareWithoutText") }));
-      return;
+      return null;
     }
     const shareId = services.createId();
     dispatch(shareReceived({ id: shareId, text, subject }));
-    router.push({ pathname: "/share", params: { shareId } });
+    return { pathname: "/share", params: { shareId } };
   };
 }
 
-function openLaunchRequest(request: LaunchRequest): AppThunk {
+/** Puts the request's input into the store, and returns the route that shows it. */
+function acceptRequest(request: LaunchRequest): AppThunk<Href | null> {
   return (dispatch, getState) => {
     switch (request.type) {
       case "share":
-        return dispatch(openShare(request.text, request.subject));
+        return dispatch(acceptShare(request.text, request.subject));
       case "configureWidget":
-        return router.navigate(`/widget/${request.widgetId}`);
+        return `/widget/${request.widgetId}`;
       case "newNote":
-        return router.navigate("/capture");
+        return "/capture";
       case "voiceNote":
         dispatch(recordingRequested());
-        return router.navigate("/voice");
+        return "/voice";
       case "openNote":
-        return openNote(request.noteId);
+        return getNoteHref(request.noteId);
       case "addLine": {
         const { noteId } = request;
-        const lineId = selectNote(getState(), noteId)?.isChecklist ? dispatch(appendBlankLine(noteId)) : undefined;
-        return router.navigate(getNoteHref(noteId, lineId));
+        return getNoteHref(noteId, selectNote(getState(), noteId)?.isChecklist ? dispatch(appendBlankLine(noteId)) : undefined);
       }
     }
   };
@@ -50,16 +50,26 @@ function openLaunchRequest(request: LaunchRequest): AppThunk {
 /** Opens the route for each share, tile, shortcut, widget or notification request. */
 export function LaunchRequestHandler() {
   const dispatch = useAppDispatch();
-  const { launch } = useServices();
+  // The imported `router` throws until the first render has finished, and a request can be waiting before that.
+  const router = useRouter();
+  const { launch, lifecycle } = useServices();
+  const hasWriteError = useAppSelector((state) => state.storage.hasWriteError);
 
   useEffect(() => {
     function openWaitingRequests(): void {
-      for (const request of launch.takeRequests()) dispatch(openLaunchRequest(request));
+      // `resumeApp` is about to reload the runtime, so the requests wait for the new one.
+      if (lifecycle.hasTimeZoneChanged() && !hasWriteError) return;
+      for (const request of launch.takeRequests()) {
+        const href = dispatch(acceptRequest(request));
+        if (href === null) continue;
+        if (request.type === "share") router.push(href);
+        else router.navigate(href);
+      }
     }
     const unsubscribe = launch.subscribe(openWaitingRequests);
     openWaitingRequests();
     return unsubscribe;
-  }, [dispatch, launch]);
+  }, [dispatch, hasWriteError, launch, lifecycle, router]);
 
   return null;
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 
 import { Screen } from "@/components/Screen";
 import { SearchField } from "@/components/search/SearchField";
@@ -8,7 +8,6 @@ import { openNote } from "@/navigation/routes";
 
 export function SearchScreen() {
   const [query, setQuery] = useState("");
-  const deferredQuery = useDeferredValue(query);
   const header = (
     <ScreenHeader>
       <SearchField autoFocus query={query} onChangeQuery={setQuery} />
@@ -17,7 +16,7 @@ export function SearchScreen() {
 
   return (
     <Screen isFullWidth avoidsKeyboard header={header}>
-      <SearchResults query={deferredQuery} onNotePress={openNote} />
+      <SearchResults query={query} onNotePress={openNote} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { Screen } from "@/components/Screen";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { HaloIcon } from "@/components/ui/HaloIcon";
-import { MicrophoneIcon } from "@/components/ui/icons";
+import { ExclamationTriangleIcon, NoSymbolIcon } from "@/components/ui/icons";
 import { MessageView } from "@/components/ui/MessageView";
 import { PageActions } from "@/components/ui/Page";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -39,15 +39,19 @@ export function VoiceRecorderScreen() {
         ? { label: t("common.openSettings"), onPress: () => permissions.openAppSettings() }
         : { label: t("common.tryAgain"), onPress: startRecording };
     return (
-      <Screen header={header}>
+      <Screen
+        header={header}
+        footer={
+          <PageActions>
+            <Button {...action} />
+          </PageActions>
+        }
+      >
         <MessageView
-          illustration={<HaloIcon icon={MicrophoneIcon} />}
+          illustration={<HaloIcon icon={phase === "denied" ? NoSymbolIcon : ExclamationTriangleIcon} />}
           title={t(`voice.${phase}.title`)}
           message={t(`voice.${phase}.message`)}
         />
-        <PageActions>
-          <Button {...action} />
-        </PageActions>
       </Screen>
     );
   }

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useCallback, useDeferredValue, useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { NotesIllustration } from "@/components/notes/NotesIllustration";
@@ -28,7 +28,6 @@ export function WidgetConfigureScreen() {
   const { widgetId } = useLocalSearchParams<{ widgetId: string }>();
   const hasNotes = useAppSelector((state) => selectNoteIds(state).length > 0);
   const [query, setQuery] = useState("");
-  const deferredQuery = useDeferredValue(query);
 
   const bindNote = useCallback(
     (noteId: string) => {
@@ -58,7 +57,7 @@ export function WidgetConfigureScreen() {
           <HeaderBar>
             <SearchField query={query} onChangeQuery={setQuery} />
           </HeaderBar>
-          <SearchResults query={deferredQuery} onNotePress={bindNote} />
+          <SearchResults query={query} onNotePress={bindNote} />
         </>
       ) : (
         <MessageView

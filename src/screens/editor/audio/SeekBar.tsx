@@ -20,9 +20,16 @@ export function SeekBar({ positionSec, durationSec, colour, onSeek }: SeekBarPro
   const [width, setWidth] = useState(1);
   const [draggedPositionSec, setDraggedPositionSec] = useState<number | null>(null);
   const clampPosition = (seconds: number) => Math.min(durationSec, Math.max(0, seconds));
-  const getTouchedPosition = (event: GestureResponderEvent) =>
-    clampPosition((event.nativeEvent.locationX / width) * durationSec);
+  // On Android `locationX` is relative to whichever view is under the finger, so only the first event's value is used.
+  const originXRef = useRef(0);
+  const getTouchedPosition = ({ nativeEvent }: GestureResponderEvent) =>
+    clampPosition(((nativeEvent.pageX - originXRef.current) / width) * durationSec);
   const previewPosition = (event: GestureResponderEvent) => setDraggedPositionSec(getTouchedPosition(event));
+
+  function startDrag(event: GestureResponderEvent): void {
+    originXRef.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+    previewPosition(event);
+  }
 
   function commitPosition(event: GestureResponderEvent): void {
     onSeek(getTouchedPosition(event));
@@ -41,7 +48,7 @@ export function SeekBar({ positionSec, durationSec, colour, onSeek }: SeekBarPro
       }
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
-      onResponderGrant={previewPosition}
+      onResponderGrant={startDrag}
       onResponderMove={previewPosition}
       onResponderRelease={commitPosition}
       onResponderTerminate={() => setDraggedPositionSec(null)}

@@ -1,8 +1,11 @@
 import { useCallback, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { LinearTransition } from "react-native-reanimated";
 import ReorderableList from "react-native-reorderable-list";
 
+import { NoteChip } from "@/components/notes/NoteChip";
+import { ChevronDownIcon } from "@/components/ui/icons";
 import type { EditedNote } from "@/screens/editor/editedNote";
 import { NoteHeader } from "@/screens/editor/NoteHeader";
 import { motion, spacing } from "@/theme";
@@ -12,6 +15,7 @@ import { ChecklistProgress } from "./ChecklistProgress";
 import { DoneHeaderRow } from "./DoneHeaderRow";
 import { LineRow } from "./LineRow";
 import { ADD_LINE_ITEM, DONE_HEADER_ITEM, useChecklistItems } from "./useChecklistItems";
+import { useCollapsedStart } from "./useCollapsedStart";
 import { useLineFocus } from "./useLineFocus";
 import { useLineReordering } from "./useLineReordering";
 import { useScrollToFocus } from "./useScrollToFocus";
@@ -25,9 +29,11 @@ function getItemKey(item: string): string {
 
 /** Every list prop keeps its identity when a line is marked done, so that only that row renders again. */
 export function ChecklistEditor({ note, initialLineId }: { note: EditedNote; initialLineId?: string }) {
+  const { t } = useTranslation();
   const [isDoneExpanded, setIsDoneExpanded] = useState(true);
-  const { items, setIsDragging, freezeForAnimation } = useChecklistItems(note.noteId, isDoneExpanded);
-  const { focus, setFocus, clearFocus } = useLineFocus(initialLineId);
+  const { items: allItems, setIsDragging, freezeForAnimation } = useChecklistItems(note.noteId, isDoneExpanded);
+  const { items, hiddenCount, expandItems } = useCollapsedStart(allItems, initialLineId);
+  const { focus, setFocus, clearFocus, endEditing } = useLineFocus(initialLineId);
   const reorderProps = useLineReordering(note.noteId, items, setIsDragging);
   const scrollProps = useScrollToFocus(items, focus);
 
@@ -35,9 +41,20 @@ export function ChecklistEditor({ note, initialLineId }: { note: EditedNote; ini
     () => (
       <NoteHeader note={note} onTitleFocus={clearFocus}>
         <ChecklistProgress note={note} />
+        {hiddenCount > 0 && (
+          <NoteChip
+            icon={ChevronDownIcon}
+            label={t("editor.showEarlierLines", { count: hiddenCount })}
+            colour={note.colour}
+            onPress={() => {
+              endEditing();
+              expandItems();
+            }}
+          />
+        )}
       </NoteHeader>
     ),
-    [note, clearFocus],
+    [t, note, clearFocus, endEditing, hiddenCount, expandItems],
   );
 
   const renderItem = useCallback(

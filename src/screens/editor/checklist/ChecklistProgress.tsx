@@ -14,10 +14,11 @@ export function ChecklistProgress({ note }: { note: EditedNote }) {
   const { t } = useTranslation();
   const { openCount, doneCount } = useAppSelector((state) => countLines(selectLines(state, note.noteId)), shallowEqual);
   const { accent } = notePalettes[note.colour];
+  if (openCount + doneCount === 0) return null;
   return (
     <View style={styles.progress}>
       <AppText variant="label" colour={accent}>
-        {t("editor.count", { openCount, doneCount })}
+        {openCount === 0 ? t("board.card.allDone") : t("editor.count", { openCount, doneCount })}
       </AppText>
       <ProgressBar value={doneCount} maxValue={openCount + doneCount} colour={accent} />
     </View>

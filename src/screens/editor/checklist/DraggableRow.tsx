@@ -8,6 +8,8 @@ import type { ChecklistLine } from "@/domain/checklist/checklistLine";
 import type { NoteColour } from "@/domain/notes/note";
 import { colours, notePalettes, radii, sizes, spacing, surfaces } from "@/theme";
 
+import { ROW_HEIGHT } from "./rowStyles";
+
 // The list's hooks render their caller again whenever its index changes, so only these two small components use them.
 
 export function DraggableRow({ colour, children }: { colour: NoteColour; children: ReactNode }) {
@@ -38,5 +40,5 @@ export function DragHandle({ line }: { line: ChecklistLine }) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", paddingEnd: spacing.xs },
   draggedRow: { borderRadius: radii.control },
-  handle: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: "center", justifyContent: "center" },
+  handle: { width: sizes.touchTarget, height: ROW_HEIGHT, alignItems: "center", justifyContent: "center" },
 });

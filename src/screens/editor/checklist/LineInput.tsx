@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, type TextInputKeyPressEvent, View } from "react-native";
 
 import { NoteTextInput } from "@/components/notes/NoteTextInput";
 import { IconButton } from "@/components/ui/IconButton";
@@ -38,6 +38,13 @@ export function LineInput({ note, line, isCursorAtStart, onFocusChange, onFocusL
   // An input that unmounts while focused gets no blur event.
   useEffect(() => () => onFocusChange(false), [onFocusChange]);
 
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    if (event.nativeEvent.key !== "Backspace" || text !== "") return;
+    // The key must not also act on the line that takes the focus.
+    event.preventDefault();
+    removeBlankLine();
+  }
+
   function deleteEditedLine(): void {
     flushText();
     onFocusLine(null);
@@ -64,7 +71,7 @@ export function LineInput({ note, line, isCursorAtStart, onFocusChange, onFocusL
             changeText(inputText);
           }}
           onSubmitEditing={() => changeText(`${text.slice(0, cursorIndexRef.current)}\n${text.slice(cursorIndexRef.current)}`)}
-          onKeyPress={({ nativeEvent }) => nativeEvent.key === "Backspace" && text === "" && removeBlankLine()}
+          onKeyPress={handleKeyPress}
           onFocus={() => onFocusChange(true)}
           onBlur={() => {
             flushText();

@@ -23,13 +23,18 @@ export function useLineFocus(initialLineId: string | undefined) {
   }, []);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener("keyboardDidHide", endEditing);
-    return () => subscription.remove();
-  }, [endEditing]);
+    // An editor that opens from the background can first receive the hide event of the keyboard that was left open.
+    let isHideExpected = initialLineId === undefined;
+    const subscriptions = [
+      Keyboard.addListener("keyboardDidShow", () => (isHideExpected = true)),
+      Keyboard.addListener("keyboardDidHide", () => isHideExpected && endEditing()),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, [endEditing, initialLineId]);
 
   useAppActiveChange((isActive) => {
     if (!isActive) endEditing();
   });
 
-  return { focus, setFocus, clearFocus };
+  return { focus, setFocus, clearFocus, endEditing };
 }

@@ -1,4 +1,5 @@
 import { useMemo } from "react";
+import { Gesture } from "react-native-gesture-handler";
 import type { ReorderableListReorderEvent } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
@@ -8,6 +9,8 @@ import { useServices } from "@/hooks/useServices";
 import { moveLineTo } from "@/store/lines/lineThunks";
 
 import { ADD_LINE_ITEM } from "./useChecklistItems";
+
+const DRAG_ACTIVATION_DISTANCE = 8;
 
 /** A drop below the open lines moves the line to the end of Open. */
 function getDropAnchor(items: string[], { from, to }: ReorderableListReorderEvent): LineAnchor {
@@ -21,12 +24,16 @@ export function useLineReordering(noteId: string, items: string[], setIsDragging
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
 
+  // By default the list also takes horizontal drags, which belong to the audio seek bar in its header.
+  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]), []);
+
   return useMemo(() => {
     const handleDragChange = (isDragging: boolean) => {
       setIsDragging(isDragging);
       haptics.playEffect(isDragging ? "dragStart" : "dragEnd");
     };
     return {
+      panGesture,
       onDragStart: () => {
         "worklet";
         scheduleOnRN(handleDragChange, true);
@@ -42,5 +49,5 @@ export function useLineReordering(noteId: string, items: string[], setIsDragging
         handleDragChange(false);
       },
     };
-  }, [dispatch, haptics, items, noteId, setIsDragging]);
+  }, [dispatch, haptics, items, noteId, panGesture, setIsDragging]);
 }

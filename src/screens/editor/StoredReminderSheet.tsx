@@ -1,23 +1,22 @@
 import { useTranslation } from "react-i18next";
 
-import { ReminderForm } from "@/components/reminders/ReminderForm";
+import { ReminderSheet } from "@/components/reminders/ReminderSheet";
 import { useExactAlarmCheck } from "@/components/reminders/useExactAlarmCheck";
 import { Banner } from "@/components/ui/Banner";
-import { Sheet } from "@/components/ui/Sheet";
 import type { ReminderDraft, ReminderTarget } from "@/domain/reminders/reminder";
 import { createDraftFromReminder } from "@/domain/reminders/reminderDraft";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { selectActiveReminder, selectTargetText } from "@/store/reminders/reminderSelectors";
 import { removeReminder, setReminder } from "@/store/reminders/reminderThunks";
 
-interface ReminderSheetProps {
+interface StoredReminderSheetProps {
   target: ReminderTarget;
   isChecklist: boolean;
   onClosed: () => void;
 }
 
 /** Sets, edits or removes the stored reminder of `target`. */
-export function ReminderSheet({ target, isChecklist, onClosed }: ReminderSheetProps) {
+export function StoredReminderSheet({ target, isChecklist, onClosed }: StoredReminderSheetProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { saveWithAccessCheck, explainer } = useExactAlarmCheck();
@@ -31,18 +30,15 @@ export function ReminderSheet({ target, isChecklist, onClosed }: ReminderSheetPr
   }
 
   return (
-    <Sheet title={t("reminders.sheetTitle")} subtitle={targetText} onClosed={onClosed}>
-      {(closeSheet) => (
-        <>
-          {reminder?.hasScheduleError && <Banner message={t("reminders.scheduleErrorMessage")} />}
-          <ReminderForm
-            existingDraft={reminder ? createDraftFromReminder(reminder) : null}
-            reopenedTarget={isChecklist ? reopenedTarget : null}
-            onSubmit={(draft) => submitDraft(draft, closeSheet)}
-          />
-          {explainer}
-        </>
-      )}
-    </Sheet>
+    <ReminderSheet
+      subtitle={targetText}
+      existingDraft={reminder ? createDraftFromReminder(reminder) : null}
+      reopenedTarget={isChecklist ? reopenedTarget : null}
+      onSubmit={submitDraft}
+      onClosed={onClosed}
+    >
+      {reminder?.hasScheduleError && <Banner message={t("reminders.scheduleErrorMessage")} />}
+      {explainer}
+    </ReminderSheet>
   );
 }
