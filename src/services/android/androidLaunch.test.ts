@@ -1,3 +1,6 @@
+import { AppState, TextInput } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
+
 import { launchModule } from "~/modules/stickler/src/LaunchModule";
 
 import { androidLaunch } from "./androidLaunch";
@@ -22,3 +25,21 @@ it("does not call an unsubscribed listener", () => {
 
   expect(listener).not.toHaveBeenCalled();
 });
+
+it.each([
+  { request: { type: "newNote" }, expectedCalls: [["current"]] },
+  { request: { type: "addLine", noteId: "note-1" }, expectedCalls: [["current"]] },
+  { request: { type: "openNote", noteId: "note-1" }, expectedCalls: [] },
+])(
+  "requests the keyboard $expectedCalls.length times when the window gains focus after $request.type",
+  ({ request, expectedCalls }) => {
+    jest.clearAllMocks();
+    jest.spyOn(TextInput.State, "currentlyFocusedInput").mockReturnValue({});
+    launchModule.takeRequests = () => [request];
+    androidLaunch.takeRequests();
+
+    for (const [, handleFocus] of AppState.addEventListener.mock.calls) handleFocus();
+
+    expect(KeyboardController.setFocusTo.mock.calls).toEqual(expectedCalls);
+  },
+);

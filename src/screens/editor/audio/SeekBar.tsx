@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { Gesture } from "react-native-gesture-handler";
+import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import type { ReorderableListReorderEvent } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
@@ -33,7 +33,8 @@ export function useLineReordering(noteId: string, items: string[], setIsDragging
       haptics.playEffect(isDragging ? "dragStart" : "dragEnd");
     };
     return {
-      panGesture,
+      // The list uses the builder API of Gesture Handler 2, whose type name version 3 has given to its hook API.
+      panGesture: panGesture as unknown as PanGesture,
       onDragStart: () => {
         "worklet";
         scheduleOnRN(handleDragChange, true);
