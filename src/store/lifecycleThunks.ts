@@ -61,16 +61,23 @@ export function retrySave(): AppThunk<Promise<void>> {
   };
 }
 
+/**
+ * Hermes caches the time zone for the life of the runtime, so a new zone needs a reload. The reload waits while it would
+ * discard an unsaved change or an open share.
+ */
+export function needsRuntimeReload(): AppThunk<boolean> {
+  return (_dispatch, getState, { services }) => {
+    const { storage, launch } = getState();
+    return services.lifecycle.hasTimeZoneChanged() && !storage.hasWriteError && launch.pendingShares.length === 0;
+  };
+}
+
 export function resumeApp(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { lifecycle }, effects }) => {
     await effects.processEventQueue();
     await dispatch(refreshPermissions());
     // To the user, opening the app is a launch even when its process is still alive.
     if (selectActiveReminders(getState()).some(({ hasScheduleError }) => hasScheduleError)) await effects.rescheduleReminders();
-    const isSaved = await effects.flushChanges();
-    const { pendingShares, isRecordingRequested } = getState().launch;
-    const hasLaunchRequest = pendingShares.length > 0 || isRecordingRequested;
-    // Hermes caches the time zone for the life of the runtime. A reload discards whatever is held only in memory.
-    if (isSaved && !hasLaunchRequest && lifecycle.hasTimeZoneChanged()) await lifecycle.reloadRuntime();
+    if ((await effects.flushChanges()) && dispatch(needsRuntimeReload())) await lifecycle.reloadRuntime();
   };
 }

@@ -18,6 +18,7 @@ export const colours = {
   primaryPressed: "#394AA0",
   primaryBorder: "#6478D8",
   primaryTint: "#4659B82E",
+  selectedFill: "#4659B873",
   link: "#93A6FF",
   danger: "#FF9FA3",
   warning: "#FFD68A",

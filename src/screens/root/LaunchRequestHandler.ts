@@ -1,12 +1,13 @@
 import { type Href, useRouter } from "expo-router";
 import { useEffect } from "react";
 
-import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { useAppDispatch } from "@/hooks/useAppStore";
 import { useServices } from "@/hooks/useServices";
 import { i18n } from "@/i18n";
 import { getNoteHref } from "@/navigation/routes";
 import type { LaunchRequest } from "@/services/LaunchService";
 import { recordingRequested, shareReceived } from "@/store/launch/launchSlice";
+import { needsRuntimeReload } from "@/store/lifecycleThunks";
 import { appendBlankLine } from "@/store/lines/lineThunks";
 import { selectNote } from "@/store/notes/noteSelectors";
 import { toastShown } from "@/store/toast/toastSlice";
@@ -52,13 +53,12 @@ export function LaunchRequestHandler() {
   const dispatch = useAppDispatch();
   // The imported `router` throws until the first render has finished, and a request can be waiting before that.
   const router = useRouter();
-  const { launch, lifecycle } = useServices();
-  const hasWriteError = useAppSelector((state) => state.storage.hasWriteError);
+  const { launch } = useServices();
 
   useEffect(() => {
     function openWaitingRequests(): void {
       // `resumeApp` is about to reload the runtime, so the requests wait for the new one.
-      if (lifecycle.hasTimeZoneChanged() && !hasWriteError) return;
+      if (dispatch(needsRuntimeReload())) return;
       for (const request of launch.takeRequests()) {
         const href = dispatch(acceptRequest(request));
         if (href === null) continue;
@@ -69,7 +69,7 @@ export function LaunchRequestHandler() {
     const unsubscribe = launch.subscribe(openWaitingRequests);
     openWaitingRequests();
     return unsubscribe;
-  }, [dispatch, hasWriteError, launch, lifecycle, router]);
+  }, [dispatch, launch, router]);
 
   return null;
 }
