@@ -5,6 +5,8 @@ type Fixture = "empty" | "sample" | "large";
 
 /** Exceeds React Native's 500 ms threshold. */
 const LONG_PRESS_DURATION_MS = 700;
+/** Exceeds the longest animation. */
+const ANIMATION_TIMEOUT_MS = 500;
 const DRAG_STEP_COUNT = 12;
 const DRAG_STEP_DURATION_MS = 100;
 
@@ -40,16 +42,18 @@ export class App {
     return this.getByRole("button").and(this.page.locator(`[aria-label^=${JSON.stringify(title)}]`));
   }
 
-  /** Holds the pointer on `target`. Advancing the clock makes the gesture independent of the machine's load. */
+  /** Holds the pointer on `target` until its sheet has opened. Advancing the clock makes this independent of machine load. */
   async longPress(target: Locator): Promise<void> {
     await target.hover();
     await this.page.mouse.down();
     await this.page.clock.runFor(LONG_PRESS_DURATION_MS);
     await this.page.mouse.up();
+    await this.finishEntryAnimation(this.getByRole("dialog"));
   }
 
   /** Presses `target` and moves the pointer down by `distance` pixels, without releasing it. */
   async startDrag(target: Locator, distance: number): Promise<void> {
+    await this.finishEntryAnimation(target);
     await target.hover();
     const { x, y, width, height } = (await target.boundingBox())!;
     await this.page.mouse.down();
@@ -64,5 +68,11 @@ export class App {
     await this.getButton("New note").click();
     await this.getByRole("textbox", "Note text").fill(text);
     await this.getButton("Save").click();
+  }
+
+  /** Animation frames follow the installed clock, so Playwright's own check can report a sliding sheet as stable. */
+  private async finishEntryAnimation(target: Locator): Promise<void> {
+    await target.waitFor();
+    await this.page.clock.runFor(ANIMATION_TIMEOUT_MS);
   }
 }
