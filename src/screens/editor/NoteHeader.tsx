@@ -17,11 +17,17 @@ import { useNoteField } from "./useNoteField";
 interface NoteHeaderProps {
   note: EditedNote;
   onTitleFocus?: () => void;
+  onTitleEnter: () => void;
   children?: ReactNode;
 }
 
 /** The title, the note's own reminder and its recording. */
-export function NoteHeader({ note: { noteId, colour, openReminderSheet }, onTitleFocus, children }: NoteHeaderProps) {
+export function NoteHeader({
+  note: { noteId, colour, openReminderSheet },
+  onTitleFocus,
+  onTitleEnter,
+  children,
+}: NoteHeaderProps) {
   const { t } = useTranslation();
   const titleProps = useNoteField(noteId, "title");
   const reminder = useAppSelector((state) => selectActiveReminder(state, { noteId, lineId: null }));
@@ -37,7 +43,7 @@ export function NoteHeader({ note: { noteId, colour, openReminderSheet }, onTitl
         colour={colour}
         aria-label={t("editor.title")}
         placeholder={t("editor.title")}
-        submitBehavior="blurAndSubmit"
+        onEnter={onTitleEnter}
         onFocus={onTitleFocus}
         style={styles.title}
       />

@@ -1,5 +1,6 @@
+import { type ComponentRef, type Ref, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type TextInput } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { NoteTextInput } from "@/components/notes/NoteTextInput";
@@ -9,11 +10,12 @@ import type { EditedNote } from "./editedNote";
 import { NoteHeader } from "./NoteHeader";
 import { useNoteField } from "./useNoteField";
 
-function BodyInput({ note }: { note: EditedNote }) {
+function BodyInput({ note, ref }: { note: EditedNote; ref: Ref<ComponentRef<typeof TextInput>> }) {
   const { t } = useTranslation();
   return (
     <NoteTextInput
       {...useNoteField(note.noteId, "body")}
+      ref={ref}
       variant="editor"
       colour={note.colour}
       aria-label={t("editor.body")}
@@ -24,14 +26,15 @@ function BodyInput({ note }: { note: EditedNote }) {
 }
 
 export function TextEditor({ note }: { note: EditedNote }) {
+  const bodyRef = useRef<ComponentRef<typeof TextInput>>(null);
   return (
     <KeyboardAwareScrollView
       bottomOffset={spacing.xxl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <NoteHeader note={note} />
-      <BodyInput note={note} />
+      <NoteHeader note={note} onTitleEnter={() => bodyRef.current?.focus()} />
+      <BodyInput ref={bodyRef} note={note} />
     </KeyboardAwareScrollView>
   );
 }

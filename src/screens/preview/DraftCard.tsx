@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { FoldedCard } from "@/components/notes/FoldedCard";
 import { NoteTextInput } from "@/components/notes/NoteTextInput";
@@ -49,7 +49,7 @@ export function DraftCard({ draft, colour, onChange }: DraftCardProps) {
           colour={colour}
           aria-label={t("editor.title")}
           placeholder={t("capture.preview.titlePlaceholder")}
-          submitBehavior="blurAndSubmit"
+          onEnter={() => Keyboard.dismiss()}
           value={draft.title}
           onChangeText={(title) => onChange({ ...draft, title })}
           style={styles.title}

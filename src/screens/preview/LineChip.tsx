@@ -15,10 +15,19 @@ interface LineChipProps {
   isEditing: boolean;
   onEditStart: () => void;
   onEditEnd: () => void;
+  onEnter: () => void;
   onChangeText: (text: string) => void;
 }
 
-export function LineChip({ line: { text, done }, colour, isEditing, onEditStart, onEditEnd, onChangeText }: LineChipProps) {
+export function LineChip({
+  line: { text, done },
+  colour,
+  isEditing,
+  onEditStart,
+  onEditEnd,
+  onEnter,
+  onChangeText,
+}: LineChipProps) {
   const { t } = useTranslation();
   if (!isEditing && text.trim() === "") return null;
 
@@ -33,14 +42,13 @@ export function LineChip({ line: { text, done }, colour, isEditing, onEditStart,
       {isEditing ? (
         <NoteTextInput
           autoFocus
-          multiline={false}
           field="line"
           variant="chip"
           colour={colour}
           aria-label={t("editor.lineText")}
           value={text}
           onChangeText={onChangeText}
-          onSubmitEditing={onEditEnd}
+          onEnter={onEnter}
           style={styles.input}
         />
       ) : (
@@ -79,7 +87,7 @@ const styles = StyleSheet.create({
     backgroundColor: colours.noteControlFill,
   },
   editedChip: { width: "100%", backgroundColor: colours.noteHighlight },
-  input: { flex: 1, minWidth: 0, marginStart: spacing.sm },
+  input: { flex: 1, marginStart: spacing.sm, marginVertical: spacing.sm },
   label: { flexShrink: 1, marginStart: spacing.sm, paddingVertical: spacing.sm },
   removeButton: { width: 34, height: sizes.largeChip, alignItems: "center", justifyContent: "center" },
 });

@@ -52,6 +52,7 @@ export function LineChips({ lines, colour, onChange }: LineChipsProps) {
           isEditing={index === editedIndex}
           onEditStart={() => setEditedIndex(index)}
           onEditEnd={() => setEditedIndex(null)}
+          onEnter={() => (index === lines.length - 1 && line.text.trim() !== "" ? addLine() : setEditedIndex(null))}
           onChangeText={(text) => setLineText(index, text)}
         />
       ))}

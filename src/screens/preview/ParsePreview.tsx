@@ -64,6 +64,11 @@ export function ParsePreview({ input, onInputConsumed, onFinish }: ParsePreviewP
     saveWithAccessCheck(savedDraft.reminder, { save, finish: onFinish });
   }
 
+  function saveAsPlainText(): void {
+    const isTitleEdited = draft.title !== parsedDraft.title;
+    saveDraft(isTitleEdited ? { ...plainDraft, title: draft.title } : plainDraft);
+  }
+
   function discardInput(): void {
     consumeInput();
     onFinish();
@@ -81,7 +86,7 @@ export function ParsePreview({ input, onInputConsumed, onFinish }: ParsePreviewP
           variant="secondary"
           label={t("capture.preview.saveAsPlainText")}
           isDisabled={isInputConsumed}
-          onPress={() => saveDraft(plainDraft)}
+          onPress={saveAsPlainText}
         />
         <Button variant="plain" label={t("common.cancel")} isDisabled={isInputConsumed} onPress={discardInput} />
       </SecondaryActions>

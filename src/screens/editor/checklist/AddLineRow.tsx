@@ -3,28 +3,17 @@ import { Pressable, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { PlusIcon } from "@/components/ui/icons";
-import { useAppDispatch } from "@/hooks/useAppStore";
-import { flushAllAutosaves } from "@/hooks/useAutosavedText";
 import type { EditedNote } from "@/screens/editor/editedNote";
-import { appendBlankLine } from "@/store/lines/lineThunks";
 import { fonts, notePalettes, surfaces } from "@/theme";
 
 import { rowStyles } from "./rowStyles";
-import type { LineFocus } from "./useLineFocus";
 
-export function AddLineRow({ note, onFocusLine }: { note: EditedNote; onFocusLine: (focus: LineFocus) => void }) {
+export function AddLineRow({ note, onPress }: { note: EditedNote; onPress: () => void }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const { accent } = notePalettes[note.colour];
 
-  function addLine(): void {
-    flushAllAutosaves();
-    const lineId = dispatch(appendBlankLine(note.noteId));
-    if (lineId) onFocusLine({ lineId });
-  }
-
   return (
-    <Pressable role="button" onPress={addLine} style={({ pressed }) => [rowStyles.row, pressed && surfaces.pressed]}>
+    <Pressable role="button" onPress={onPress} style={({ pressed }) => [rowStyles.row, pressed && surfaces.pressed]}>
       <View style={rowStyles.leadingColumn}>
         <PlusIcon size={22} color={accent} />
       </View>

@@ -33,39 +33,41 @@ export function ChecklistEditor({ note, initialLineId }: { note: EditedNote; ini
   const [isDoneExpanded, setIsDoneExpanded] = useState(true);
   const { items: allItems, setIsDragging, freezeForAnimation } = useChecklistItems(note.noteId, isDoneExpanded);
   const { items, hiddenCount, expandItems } = useCollapsedStart(allItems, initialLineId);
-  const { focus, setFocus, clearFocus, endEditing } = useLineFocus(initialLineId);
+  const { focus, setFocus, clearFocus, focusNewLine, endEditing } = useLineFocus(note.noteId, initialLineId);
   const reorderProps = useLineReordering(note.noteId, items, setIsDragging);
   const scrollProps = useScrollToFocus(items, focus);
 
-  const header = useMemo(
-    () => (
-      <NoteHeader note={note} onTitleFocus={clearFocus}>
+  const [firstItem = ADD_LINE_ITEM] = items;
+  const header = useMemo(() => {
+    const focusFirstLine = () => (firstItem === ADD_LINE_ITEM ? focusNewLine() : setFocus({ lineId: firstItem }));
+    function showEarlierLines(): void {
+      endEditing();
+      expandItems();
+    }
+    return (
+      <NoteHeader note={note} onTitleFocus={clearFocus} onTitleEnter={focusFirstLine}>
         <ChecklistProgress note={note} />
         {hiddenCount > 0 && (
           <NoteChip
             icon={ChevronDownIcon}
             label={t("editor.showEarlierLines", { count: hiddenCount })}
             colour={note.colour}
-            onPress={() => {
-              endEditing();
-              expandItems();
-            }}
+            onPress={showEarlierLines}
           />
         )}
       </NoteHeader>
-    ),
-    [t, note, clearFocus, endEditing, hiddenCount, expandItems],
-  );
+    );
+  }, [t, note, firstItem, hiddenCount, setFocus, clearFocus, focusNewLine, endEditing, expandItems]);
 
   const renderItem = useCallback(
     ({ item }: { item: string }) => {
-      if (item === ADD_LINE_ITEM) return <AddLineRow note={note} onFocusLine={setFocus} />;
+      if (item === ADD_LINE_ITEM) return <AddLineRow note={note} onPress={focusNewLine} />;
       if (item === DONE_HEADER_ITEM)
         return <DoneHeaderRow note={note} isExpanded={isDoneExpanded} onToggle={setIsDoneExpanded} />;
       const rowFocus = focus?.lineId === item ? focus : null;
       return <LineRow note={note} lineId={item} focus={rowFocus} onFocusLine={setFocus} onMarkDone={freezeForAnimation} />;
     },
-    [note, isDoneExpanded, focus, setFocus, freezeForAnimation],
+    [note, isDoneExpanded, focus, setFocus, focusNewLine, freezeForAnimation],
   );
 
   return (

@@ -2,6 +2,9 @@ import { useCallback, useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { useAppActiveChange } from "@/hooks/useAppActiveChange";
+import { useAppDispatch } from "@/hooks/useAppStore";
+import { flushAllAutosaves } from "@/hooks/useAutosavedText";
+import { appendBlankLine } from "@/store/lines/lineThunks";
 
 export interface LineFocus {
   lineId: string;
@@ -12,9 +15,16 @@ export interface LineFocus {
 }
 
 /** Tracks the line that is being edited. Editing ends when the keyboard closes or the app leaves the foreground. */
-export function useLineFocus(initialLineId: string | undefined) {
+export function useLineFocus(noteId: string, initialLineId: string | undefined) {
+  const dispatch = useAppDispatch();
   const [focus, setFocus] = useState<LineFocus | null>(initialLineId ? { lineId: initialLineId, needsScroll: true } : null);
   const clearFocus = useCallback(() => setFocus(null), []);
+
+  const focusNewLine = useCallback(() => {
+    flushAllAutosaves();
+    const lineId = dispatch(appendBlankLine(noteId));
+    if (lineId) setFocus({ lineId });
+  }, [dispatch, noteId]);
 
   const endEditing = useCallback(() => {
     setFocus(null);
@@ -36,5 +46,5 @@ export function useLineFocus(initialLineId: string | undefined) {
     if (!isActive) endEditing();
   });
 
-  return { focus, setFocus, clearFocus, endEditing };
+  return { focus, setFocus, clearFocus, focusNewLine, endEditing };
 }
