@@ -26,7 +26,7 @@ test("binds another note after the widget's note is deleted", async ({ app, pane
   await expect(panel.widget).toContainText("Pottery class");
 });
 
-test('scrolls to a focused new line when "+" is pressed on the widget of a 200-line list', async ({ app, page, panel }) => {
+test('shows a focused new line when "+" is pressed on the widget of a 200-line list', async ({ app, page, panel }) => {
   await app.open("large");
   await app.longPress(app.getCard("Long list"));
   await app.getButton("Pin to home screen").click();
@@ -39,6 +39,7 @@ test('scrolls to a focused new line when "+" is pressed on the widget of a 200-l
   await expect(app.getByRole("textbox", "Line text")).toBeInViewport();
   await expect(app.getByRole("textbox", "Line text")).toHaveValue("Last line");
   await expect(panel.widget).toContainText("201 left · 0 done");
+  await expect(app.getButton(/^Show \d+ earlier lines$/)).toBeVisible();
 });
 
 test("keeps a change from the widget when the open editor autosaves", async ({ app, page, panel }) => {

@@ -40,3 +40,11 @@ test("all-done, empty and unbound widgets", async ({ app, page, panel }) => {
   await panel.widget.getByRole("checkbox", { name: "Vitamin D" }).click();
   await saveScreenshot("widgets-empty", panel.widget.getByText("All done"));
 });
+
+test("new line in a long list", async ({ app, panel }) => {
+  await app.open("large");
+  await app.getCard("Long list").click();
+  await app.getButton("Home screen").click();
+  await panel.getButton("New line").click();
+  await saveScreenshot("editor-earlier-lines", app.getButton(/earlier lines$/));
+});
