@@ -59,7 +59,7 @@ export const backup = {
     intro: {
       title: "Keep your notes safe",
       message: "One file holds your notes, reminders, recordings and settings. Import it on a new phone to get them all back.",
-      hint: "The file has no password, so keep it somewhere private.",
+      hint: "Pick a folder such as Documents. The file has no password, so keep it private.",
       action: "Choose where to save",
     },
     finished: {
@@ -80,7 +80,7 @@ export const backup = {
     intro: {
       title: "Bring your notes in",
       message: "Choose a Stickler backup, or the ZIP file that takeout.google.com makes of your Google Keep notes.",
-      hint: "You’ll see what will be added before anything changes.",
+      hint: "You’ll see what will be added first.",
       action: "Choose a file",
     },
     preview: {
@@ -126,7 +126,7 @@ export const backup = {
       },
       unsafePath: {
         title: "That file isn’t safe to open",
-        message: "It holds “{{entryPath}}”, which points outside the file’s own folder.",
+        message: "A name inside it points outside its own folder: {{entryPath}}",
       },
       tooManyEntries: {
         title: "Too many files inside",

@@ -49,7 +49,7 @@ it("names the entry that caused a refusal", async () => {
 
   await pressControl("Choose a file");
 
-  expect(screen.getByText(/It holds “..\/notes.json”/)).toBeOnTheScreen();
+  expect(screen.getByText(/outside its own folder: \.\.\/notes.json/)).toBeOnTheScreen();
 });
 
 it("deletes the copied archive when the preview is cancelled", async () => {

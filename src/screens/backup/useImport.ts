@@ -28,8 +28,8 @@ export function useImport() {
     });
   }
 
-  function startImport(): Promise<void> {
-    return startTask((task) => dispatch(importFile(task, (preview) => requestConfirmation(preview, task.signal))));
+  function startImport(): void {
+    startTask((task) => dispatch(importFile(task, (preview) => requestConfirmation(preview, task.signal))));
   }
 
   return { confirmation, progress, result, startImport, cancelImport: cancelTask };

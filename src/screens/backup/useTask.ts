@@ -15,7 +15,8 @@ export function useTask<Result>() {
     setResult(taskResult);
   }
 
-  async function startTask(runTask: (task: Task) => Promise<Result>): Promise<void> {
+  /** `runTask` must not reject. */
+  function startTask(runTask: (task: Task) => Promise<Result>): void {
     if (runningTask.current) return;
     const controller = new AbortController();
     runningTask.current = { controller, isCancellable: true };
@@ -25,8 +26,9 @@ export function useTask<Result>() {
       setProgress(nextProgress);
     }
 
-    const taskResult = await runTask({ signal: controller.signal, onProgress });
-    if (!controller.signal.aborted) endTask(taskResult);
+    void runTask({ signal: controller.signal, onProgress }).then((taskResult) => {
+      if (!controller.signal.aborted) endTask(taskResult);
+    });
   }
 
   /** Returns at once; the task deletes its files when its current native call ends. */

@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from "fflate";
 
-import { createNoteFixture, createReminderFixture } from "~/test/fixtures/records";
 import { deleteNote } from "@/store/notes/noteThunks";
+import { createNoteFixture, createReminderFixture } from "~/test/fixtures/records";
 import { startBackupProcess } from "~/test/support/startBackupProcess";
 
 const FILE_NAME = "stickler-2027-01-13-1400.zip";
