@@ -37,11 +37,13 @@ it("advances the position until Pause", async () => {
   expect(screen.getByRole("button", { name: "Play" })).toBeOnTheScreen();
 });
 
-it("seeks to the touched position", async () => {
+it("seeks to the position at which a drag ends, also outside the bar", async () => {
   await openPlayer();
   await fireEvent(screen.getByRole("slider"), "layout", { nativeEvent: { layout: { width: 200 } } });
 
-  await fireEvent(screen.getByRole("slider"), "responderRelease", { nativeEvent: { locationX: 150 } });
+  await fireEvent(screen.getByRole("slider"), "responderGrant", { nativeEvent: { locationX: 20, pageX: 100 } });
+  // Android reports `locationX` relative to whichever view is under the finger.
+  await fireEvent(screen.getByRole("slider"), "responderRelease", { nativeEvent: { locationX: 3, pageX: 230 } });
 
   expect(screen.getByText("0:15 / 0:20")).toBeOnTheScreen();
 });

@@ -27,7 +27,7 @@ async function editLine(text, documentData = createChecklistDocuments()) {
 }
 
 function pressBackspace() {
-  return fireAndSettle(getLineInput(), "keyPress", { nativeEvent: { key: "Backspace" } });
+  return fireAndSettle(getLineInput(), "keyPress", { nativeEvent: { key: "Backspace" }, preventDefault: jest.fn() });
 }
 
 describe("Enter", () => {
