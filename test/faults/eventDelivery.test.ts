@@ -89,7 +89,7 @@ it("keeps the latest text and state of each line when editor, widget and notific
     await device.startApp();
 
     expect(Object.fromEntries(rows.map((row) => [row.lineId, row]))).toMatchObject(expectedLines);
-    expect(Object.fromEntries(device.state.lines[NOTE_ID].map((line) => [line.id, line]))).toMatchObject(expectedLines);
+    expect(Object.fromEntries(device.state.lines.get(NOTE_ID).map((line) => [line.id, line]))).toMatchObject(expectedLines);
   });
 
   await fc.assert(property, { seed: 20270114, numRuns: process.env.CI ? 300 : 60 });

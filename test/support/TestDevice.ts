@@ -122,7 +122,7 @@ export class TestDevice {
   }
 
   getNote(noteId = NOTE_ID) {
-    return this.state.notes.byId[noteId];
+    return this.state.notes.byId.get(noteId);
   }
 
   getLineTexts(noteId = NOTE_ID) {

@@ -38,7 +38,7 @@ export async function startBackupProcess(documentData: Partial<DocumentData> = {
   /** Returns the notes in Board order. */
   function getNotes() {
     const { byId, orderedIds } = store.getState().notes;
-    return orderedIds.map((noteId) => byId[noteId]);
+    return orderedIds.map((noteId) => byId.get(noteId));
   }
 
   /** Returns everything that an import can change. */

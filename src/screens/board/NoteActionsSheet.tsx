@@ -19,7 +19,7 @@ export function NoteActionsSheet({ noteId, onPin, onClosed }: NoteActionsSheetPr
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   // `selectNote` would hide the note while the sheet closes after Delete.
-  const note = useAppSelector((state) => state.notes.byId[noteId]);
+  const note = useAppSelector((state) => state.notes.byId.get(noteId));
   const lines = useAppSelector((state) => selectLines(state, noteId));
   if (!note) return null;
 

@@ -16,7 +16,7 @@ import {
 /** Opens a text note. `getSavedNote` reads the store, because an input looks the same before and after an autosave. */
 async function openEditor() {
   const app = await launchApp({ notes: [createNoteFixture({ title: "Plumber", body: "old" })] }, NOTE_URL);
-  return { ...app, getSavedNote: () => app.store.getState().notes.byId["note-1"] };
+  return { ...app, getSavedNote: () => app.store.getState().notes.byId.get("note-1") };
 }
 
 describe("autosave", () => {

@@ -67,7 +67,7 @@ export function applyImport(
     } finally {
       const notesById = getState().notes.byId;
       const unusedPaths = [...audioPathsByNoteId].flatMap(([noteId, path]) =>
-        notesById[noteId]?.audioPath === path ? [] : path,
+        notesById.get(noteId)?.audioPath === path ? [] : path,
       );
       await deleteUnusedPaths(files, unusedPaths);
     }

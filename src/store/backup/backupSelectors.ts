@@ -7,7 +7,7 @@ import type { RootState } from "@/store/types";
 /** Returns every note that is not deleted, with its lines and the reminders that are not cancelled. */
 export function selectNoteBundles(state: RootState): NoteBundle[] {
   const remindersByNoteId = groupByNoteId(state.reminders.filter((reminder) => reminder.state !== "cancelled"));
-  return Object.values(state.notes.byId)
+  return state.notes.byId.values
     .filter((note) => !note.deleted)
     .map((note) => ({ note, lines: selectLines(state, note.id), reminders: remindersByNoteId.get(note.id) ?? [] }));
 }

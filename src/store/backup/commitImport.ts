@@ -37,12 +37,12 @@ function rollBackImport(importedNotes: readonly Note[], previousState: RootState
     const previousNotesById = previousState.notes.byId;
     const noteIds = new Set(importedNotes.map(({ id }) => id));
     const previousRecords: NoteRecords = {
-      notes: importedNotes.map((note) => previousNotesById[note.id] ?? { ...note, deleted: true }),
+      notes: importedNotes.map((note) => previousNotesById.get(note.id) ?? { ...note, deleted: true }),
       lines: importedNotes.flatMap(({ id }) => selectLines(previousState, id)),
       reminders: previousState.reminders.filter(({ noteId }) => noteIds.has(noteId)),
     };
     dispatch(notesUpserted(previousRecords));
-    dispatch(notesErased({ noteIds: [...noteIds].filter((noteId) => !previousNotesById[noteId]) }));
+    dispatch(notesErased({ noteIds: [...noteIds].filter((noteId) => !previousNotesById.get(noteId)) }));
     dispatch(settingsChanged(previousState.settings));
   };
 }
@@ -62,7 +62,7 @@ export function commitImport(plan: ImportPlan, audioPathsByNoteId: ReadonlyMap<s
       dispatch(rollBackImport(notes, previousState));
       throw new ImportError({ reason: "saveFailed" });
     }
-    const replacedAudioPaths = notes.flatMap(({ id }) => previousState.notes.byId[id]?.audioPath ?? []);
+    const replacedAudioPaths = notes.flatMap(({ id }) => previousState.notes.byId.get(id)?.audioPath ?? []);
     await deleteUnusedPaths(services.files, replacedAudioPaths);
   };
 }

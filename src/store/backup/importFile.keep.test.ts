@@ -16,7 +16,7 @@ it("imports text, lines, colours and audio", async () => {
   expect([...services.files.readBytes(voiceNote.audioPath)]).toEqual([1, 2, 3]);
   expect(textNote).toMatchObject({ title: "Café", body: "Open until six", colour: "peach" });
   expect(checklist).toMatchObject({ title: "Camping", isChecklist: true, colour: "green" });
-  expect(store.getState().lines[checklist.id]).toMatchObject([
+  expect(store.getState().lines.get(checklist.id)).toMatchObject([
     { text: "Tent", done: false },
     { text: "Stove", done: true },
   ]);

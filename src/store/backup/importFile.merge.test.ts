@@ -37,7 +37,7 @@ it("replaces a note's lines together with the note", async () => {
 
   await runImport(createBackupZip({ note: { ...note, updatedAt: LATER }, lines: createLineFixtures(["eggs"]) }));
 
-  expect(store.getState().lines["note-1"]).toMatchObject([{ text: "eggs" }]);
+  expect(store.getState().lines.get("note-1")).toMatchObject([{ text: "eggs" }]);
 });
 
 it("deletes a replaced note's audio", async () => {

@@ -1,4 +1,4 @@
-import { createSlice, freeze, original } from "@reduxjs/toolkit";
+import { createSlice } from "@reduxjs/toolkit";
 
 import type { ChecklistLine } from "@/domain/checklist/checklistLine";
 import { insertLines, moveLine } from "@/domain/checklist/lineOrder";
@@ -17,43 +17,38 @@ import {
   notesErased,
   notesUpserted,
 } from "@/store/actions";
+import { IndexedTable } from "@/store/IndexedTable";
 
 /** Lines by `noteId`, so that a change copies one note's lines and not all of them. */
-type LinesState = Record<string, ChecklistLine[]>;
+type LinesState = IndexedTable<ChecklistLine[]>;
 
-/** Immer does not descend into a frozen array, so the shallow `freeze` spares it a visit to every line. */
-function createLinesState(lines: ChecklistLine[]): LinesState {
-  return Object.fromEntries([...groupByNoteId(lines)].map(([noteId, noteLines]) => [noteId, freeze(noteLines)]));
-}
+const initialState: LinesState = IndexedTable.createEmpty();
 
-function updateNoteLines(state: LinesState, noteId: string, update: (lines: ChecklistLine[]) => ChecklistLine[]): void {
-  state[noteId] = freeze(update(original(state)?.[noteId] ?? []));
+function updateNoteLines(state: LinesState, noteId: string, update: (lines: ChecklistLine[]) => ChecklistLine[]): LinesState {
+  return state.set(noteId, update(state.get(noteId) ?? []));
 }
 
 function updateEachLine(
   state: LinesState,
   { noteId, lineIds }: { noteId: string; lineIds: string[] },
   update: (line: ChecklistLine, lines: ChecklistLine[]) => ChecklistLine,
-): void {
+): LinesState {
   const updatedIds = new Set(lineIds);
-  updateNoteLines(state, noteId, (lines) => lines.map((line) => (updatedIds.has(line.id) ? update(line, lines) : line)));
+  return updateNoteLines(state, noteId, (lines) => lines.map((line) => (updatedIds.has(line.id) ? update(line, lines) : line)));
 }
 
 export const linesSlice = createSlice({
   name: "lines",
-  initialState: createLinesState([]),
+  initialState,
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addCase(documentsLoaded, (_state, { payload }) => createLinesState(payload.documents.lines.data))
-      .addCase(notesUpserted, (state, { payload }) => {
-        for (const note of payload.notes) delete state[note.id];
-        Object.assign(state, createLinesState(payload.lines));
-      })
-      .addCase(notesErased, (state, { payload }) => {
-        for (const noteId of payload.noteIds) delete state[noteId];
-      })
-      .addCase(checklistEnabled, (state, { payload }) => updateNoteLines(state, payload.noteId, () => payload.lines))
+      .addCase(documentsLoaded, (_state, { payload }) => initialState.setAll(groupByNoteId(payload.documents.lines.data)))
+      .addCase(notesUpserted, (state, { payload }) =>
+        state.deleteAll(payload.notes.map((note) => note.id)).setAll(groupByNoteId(payload.lines)),
+      )
+      .addCase(notesErased, (state, { payload }) => state.deleteAll(payload.noteIds))
+      .addCase(checklistEnabled, (state, { payload }) => state.set(payload.noteId, payload.lines))
       .addCase(linesInserted, (state, { payload }) =>
         updateNoteLines(state, payload.noteId, (lines) => insertLines(lines, payload.lines, payload.anchor)),
       )
@@ -62,7 +57,7 @@ export const linesSlice = createSlice({
       )
       .addCase(linesDeleted, (state, { payload }) => {
         const deletedIds = new Set(payload.lineIds);
-        updateNoteLines(state, payload.noteId, (lines) => lines.filter((line) => !deletedIds.has(line.id)));
+        return updateNoteLines(state, payload.noteId, (lines) => lines.filter((line) => !deletedIds.has(line.id)));
       })
       .addCase(linesRestored, (state, { payload }) =>
         updateNoteLines(state, payload.noteId, (lines) => [...lines, ...payload.lines]),

@@ -15,9 +15,9 @@ export function selectFilteredNoteIds(state: RootState, filter: NoteFilter): str
     case "all":
       return selectNoteIds(state);
     case "lists":
-      return selectNoteIds(state).filter((noteId) => state.notes.byId[noteId]?.isChecklist);
+      return selectNoteIds(state).filter((noteId) => state.notes.byId.get(noteId)?.isChecklist);
     case "voice":
-      return selectNoteIds(state).filter((noteId) => state.notes.byId[noteId]?.audioPath);
+      return selectNoteIds(state).filter((noteId) => state.notes.byId.get(noteId)?.audioPath);
     case "reminders":
       return [...selectActiveRemindersByNoteId(state).keys()].filter((noteId) => selectNote(state, noteId));
   }
@@ -28,7 +28,7 @@ export const selectMatchingNoteIds = createSelector(
   [(state: RootState) => state.notes, (state: RootState) => state.lines, (_state: RootState, terms: string[]) => terms],
   (notes, lines, terms) =>
     notes.orderedIds.filter((noteId) => {
-      const note = notes.byId[noteId];
+      const note = notes.byId.get(noteId);
       return note && matchesAllTerms(note, selectLines({ lines }, noteId), terms);
     }),
   { memoize: lruMemoize, argsMemoize: lruMemoize },

@@ -10,15 +10,15 @@ export function selectNoteIds(state: RootState): string[] {
   return state.notes.orderedIds;
 }
 
-/** Returns undefined for a deleted note. `noteId` can come from a deep link, so inherited keys are excluded. */
+/** Returns undefined for a deleted note. */
 export function selectNote(state: Pick<RootState, "notes">, noteId: string): Note | undefined {
-  const note = Object.hasOwn(state.notes.byId, noteId) ? state.notes.byId[noteId] : undefined;
+  const note = state.notes.byId.get(noteId);
   return note?.deleted ? undefined : note;
 }
 
 /** Returns the stored lines of a note, unordered. A text note can have hidden lines. */
 export function selectLines(state: Pick<RootState, "lines">, noteId: string): readonly ChecklistLine[] {
-  return state.lines[noteId] ?? NO_LINES;
+  return state.lines.get(noteId) ?? NO_LINES;
 }
 
 export function selectLine(state: RootState, noteId: string, lineId: string | null): ChecklistLine | undefined {
@@ -30,6 +30,6 @@ export function selectChecklistByTitle(state: RootState, title: string): Note | 
   const foldedTitle = foldText(title.trim());
   if (foldedTitle === "") return undefined;
   return selectNoteIds(state)
-    .map((noteId) => state.notes.byId[noteId])
+    .map((noteId) => state.notes.byId.get(noteId))
     .find((note) => note?.isChecklist && foldText(note.title.trim()) === foldedTitle);
 }

@@ -147,7 +147,7 @@ describe("deleteNote", () => {
     await endUndoPeriod(device);
 
     const { notes, lines, reminders } = device.state;
-    expect([notes.byId, lines, reminders]).toEqual([{}, {}, []]);
+    expect([notes.byId.values, lines.values, reminders]).toEqual([[], [], []]);
     expect(device.services.files.listFiles("audio")).toEqual([]);
   });
 

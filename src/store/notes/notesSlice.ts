@@ -1,4 +1,4 @@
-import { createSlice, current, freeze } from "@reduxjs/toolkit";
+import { createSlice, freeze } from "@reduxjs/toolkit";
 
 import type { Note } from "@/domain/notes/note";
 import { compareTimestamps } from "@/domain/time/timestamp";
@@ -13,49 +13,50 @@ import {
   notesErased,
   notesUpserted,
 } from "@/store/actions";
+import { IndexedTable } from "@/store/IndexedTable";
 
 interface NotesState {
-  byId: Record<string, Note>;
+  byId: IndexedTable<Note>;
   /** Ids of the notes that are not deleted, newest first. Stored, so that editing one note does not sort the board again. */
   orderedIds: string[];
 }
 
-/** Of two entries of `notes` with the same id or `createdAt`, the later one counts as newer. */
-function createNotesState(notes: Note[]): NotesState {
-  const byId = Object.fromEntries(notes.map((note) => [note.id, freeze(note)]));
-  const orderedIds = Object.values(byId)
+const initialState: NotesState = { byId: IndexedTable.createEmpty(), orderedIds: [] };
+
+/** Of two notes with the same `createdAt`, the one inserted later counts as newer. */
+function upsertNotes(state: NotesState, notes: Note[]): NotesState {
+  const byId = state.byId.setAll(new Map(notes.map((note) => [note.id, note])));
+  const orderedIds = byId.values
     .filter((note) => !note.deleted)
     .sort((first, second) => compareTimestamps(first.createdAt, second.createdAt))
     .map((note) => note.id)
     .reverse();
+  // Immer does not traverse a frozen array.
   return { byId, orderedIds: freeze(orderedIds) };
 }
 
-function getAllNotes(state: NotesState): Note[] {
-  return Object.values(current(state).byId);
+function setNoteDeleted(state: NotesState, noteId: string, deleted: boolean): NotesState {
+  const note = state.byId.get(noteId);
+  return note ? upsertNotes(state, [{ ...note, deleted }]) : state;
 }
 
 function setNoteFields(state: NotesState, noteId: string, fields: Partial<Note>): void {
-  const note = state.byId[noteId];
-  if (note) Object.assign(note, fields);
-}
-
-function setNoteDeleted(state: NotesState, noteId: string, deleted: boolean): NotesState {
-  return createNotesState(getAllNotes(state).map((note) => (note.id === noteId ? { ...note, deleted } : note)));
+  const note = state.byId.get(noteId);
+  if (note) state.byId = state.byId.set(noteId, { ...note, ...fields });
 }
 
 export const notesSlice = createSlice({
   name: "notes",
-  initialState: createNotesState([]),
+  initialState,
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addCase(documentsLoaded, (_state, { payload }) => createNotesState(payload.documents.notes.data))
-      .addCase(notesUpserted, (state, { payload }) => createNotesState([...getAllNotes(state), ...payload.notes]))
+      .addCase(documentsLoaded, (_state, { payload }) => upsertNotes(initialState, payload.documents.notes.data))
+      .addCase(notesUpserted, (state, { payload }) => upsertNotes(state, payload.notes))
       .addCase(noteDeleted, (state, { payload }) => setNoteDeleted(state, payload.noteId, true))
       .addCase(noteRestored, (state, { payload }) => setNoteDeleted(state, payload.noteId, false))
-      .addCase(notesErased, (state, { payload }) => {
-        for (const noteId of payload.noteIds) delete state.byId[noteId];
+      .addCase(notesErased, (state: NotesState, { payload }) => {
+        state.byId = state.byId.deleteAll(payload.noteIds);
       })
       .addCase(noteEdited, (state, { payload }) => setNoteFields(state, payload.noteId, payload.fields))
       .addCase(checklistEnabled, (state, { payload }) => setNoteFields(state, payload.noteId, { isChecklist: true, body: "" }))
@@ -63,7 +64,7 @@ export const notesSlice = createSlice({
         setNoteFields(state, noteId, { isChecklist: false, body }),
       )
       .addMatcher(isNoteChange, (state, { payload: { noteId, timestamp } }) => {
-        const note = state.byId[noteId];
-        if (note && timestamp > note.updatedAt) note.updatedAt = timestamp;
+        const note = state.byId.get(noteId);
+        if (note && timestamp > note.updatedAt) setNoteFields(state, noteId, { updatedAt: timestamp });
       }),
 });

@@ -76,7 +76,7 @@ describe("occurrences", () => {
     await device.startApp();
 
     expect(device.getReminder("milk")).toMatchObject({ state: "scheduled", fireAt: "2027-01-17T08:00:00.000Z" });
-    expect(device.state.lines["note-1"][0].doneAt).toBe("2027-01-16T08:00:00.000Z");
+    expect(device.state.lines.get("note-1")[0].doneAt).toBe("2027-01-16T08:00:00.000Z");
   });
 });
 

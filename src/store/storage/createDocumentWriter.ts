@@ -8,8 +8,8 @@ import type { RootState, StoreAccess } from "@/store/types";
 import { writeFinished } from "./storageSlice";
 
 const DATA_SELECTORS: { [Name in DocumentName]: (state: RootState) => DocumentData[Name] } = {
-  lines: (state) => Object.values(state.lines).flat(),
-  notes: (state) => Object.values(state.notes.byId),
+  lines: (state) => state.lines.values.flat(),
+  notes: (state) => [...state.notes.byId.values],
   reminders: (state) => state.reminders,
   widgetBindings: (state) => state.widgetBindings,
   settings: (state) => state.settings,
