@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing } from "@/theme";
 
+import { GridCell } from "./GridCell";
 import { NoteCard, type NoteCardProps } from "./NoteCard";
 
 /** Every narrower grid has the same columns as this one, so a phone needs no second render after layout. */
@@ -33,6 +34,7 @@ export function NoteGrid({ noteIds, ...cardProps }: NoteGridProps) {
       <FlashList
         ref={listRef}
         masonry
+        CellRendererComponent={GridCell}
         numColumns={getColumnCount(gridWidth, fontScale)}
         data={noteIds}
         keyExtractor={(noteId) => noteId}

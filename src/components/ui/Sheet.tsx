@@ -84,7 +84,9 @@ export function Sheet({ title, subtitle, onClosed, children, renderFooter }: She
             ) : null}
           </View>
         </GestureDetector>
-        <ScrollView contentContainerStyle={styles.content}>{children(closeSheet)}</ScrollView>
+        <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
+          {children(closeSheet)}
+        </ScrollView>
         {renderFooter && <View style={[styles.content, styles.footer]}>{renderFooter(closeSheet)}</View>}
       </Animated.View>
     </OverlayWindow>
@@ -115,5 +117,5 @@ const styles = StyleSheet.create({
     backgroundColor: colours.sheetHandle,
   },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm },
+  footer: { gap: spacing.sm, paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colours.divider },
 });

@@ -137,3 +137,9 @@ describe("repeats", () => {
     });
   });
 });
+
+it("keeps a surname that is also a weekday abbreviation in the title", () => {
+  const result = parseCapture("remind me to call Dr. Sun at 4.15", new Date("2027-01-13T14:00"));
+
+  expect(result).toMatchObject({ title: "call Dr. Sun", fireAt: "2027-01-13T16:15:00.000Z" });
+});

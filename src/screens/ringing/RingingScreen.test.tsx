@@ -98,7 +98,7 @@ it("says when Done marks a whole checklist done", async () => {
 
   await fireReminders(services);
 
-  expect(screen.getByText("Done ticks all 3 lines left")).toBeOnTheScreen();
+  expect(screen.getByText("Done ticks the whole list (3 left)")).toBeOnTheScreen();
 });
 
 it("says when the line of a repeat was marked done earlier the same day", async () => {

@@ -146,3 +146,13 @@ it("leaves no stale preview when the New note tile is used over a preview", asyn
   expect(getWindowTitle()).toBe("Notes");
   expect(getCardNames()).toEqual(["buy stamps"]);
 });
+
+it("leaves a request waiting for the new runtime when the time zone has changed", async () => {
+  const services = await createTestServices(DOCUMENTS);
+  await renderApp(services);
+  services.lifecycle.isTimeZoneChanged = true;
+
+  await sendRequest(services, { type: "newNote" });
+
+  expect(services.launch.takeRequests()).toEqual([{ type: "newNote" }]);
+});

@@ -14,7 +14,7 @@ import { selectActiveReminders, selectReminderTitle, selectTargetLines } from ".
 export function selectReminderDetail(state: RootState, reminder: Reminder): string {
   if (reminder.lineId !== null) return selectNote(state, reminder.noteId)?.title.trim() ?? "";
   const { openCount } = countLines(selectTargetLines(state, reminder));
-  return openCount > 0 ? i18n.t("notifications.doneTicksChecklist", { count: openCount }) : "";
+  return openCount > 0 ? i18n.t("notifications.checklistCompletion", { count: openCount }) : "";
 }
 
 function selectScheduleRequest(state: RootState, reminder: Reminder): ScheduleRequest {

@@ -10,8 +10,11 @@ export const WEEKEND_DAYS = [0, 6];
 /** The index is the weekday number. */
 const WEEKDAY_PREFIXES = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"];
 
-/** "sat" and "sun" are also ordinary words. */
-const WEEKDAY = matchAny(`${WEEKDAY_NAME}(?:'?s)?`, `(?<!the )(?:sat|sun)(?:${NO_NOUN_AHEAD}|(?= /))`);
+/** "sat" and "sun" are also ordinary words and surnames. */
+const WEEKDAY = matchAny(
+  `${WEEKDAY_NAME}(?:'?s)?`,
+  `(?<!(?:the|dr|mr|mrs|ms|miss)(?: \\.)? )(?:sat|sun)(?:${NO_NOUN_AHEAD}|(?= /))`,
+);
 const WORKING_DAY = matchAny("(?:week|work|working|business) ?(?:day|night)s?");
 const WEEKEND = matchAny("week ?end(?:'?s)?");
 const RANGE_SEPARATOR = matchAny(" (?:to|through|until|-) ");
