@@ -50,6 +50,12 @@ body > div :is(input, textarea) {
   field-sizing: content;
 }
 
+/* On Android a covered screen keeps its layout. With `display: none`, a list would measure every item as empty and mount all. */
+body > div [inert] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #device-panel {
   padding: calc(var(--phone-height) + 16px) 16px 16px;
 }

@@ -1,21 +1,17 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 
-import { ReminderBadges } from "@/components/reminders/ReminderBadges";
 import { AppText } from "@/components/ui/AppText";
-import { MicrophoneIcon } from "@/components/ui/icons";
-import { ProgressBar } from "@/components/ui/ProgressBar";
 import { countLines } from "@/domain/checklist/lineOrder";
 import { getCardRows } from "@/domain/notes/getCardRows";
 import { useAppSelector } from "@/hooks/useAppStore";
-import { formatDuration } from "@/i18n/dateTimeFormats";
 import { selectLines, selectNote } from "@/store/notes/noteSelectors";
 import { selectNoteReminders } from "@/store/reminders/reminderSelectors";
-import { colours, notePalettes, spacing } from "@/theme";
+import { colours, spacing } from "@/theme";
 
-import { Badge, BadgeGroup } from "./Badge";
 import { CardContent } from "./CardContent";
+import { CardFooter } from "./CardFooter";
 import { FoldedCard } from "./FoldedCard";
 import { HighlightedText } from "./HighlightedText";
 
@@ -33,10 +29,9 @@ export const NoteCard = memo(function NoteCard({ noteId, searchTerms = [], onPre
   const reminder = useAppSelector((state) => selectNoteReminders(state, noteId)[0]);
   if (!note) return null;
 
-  const { accent } = notePalettes[note.colour];
   const { doneCount } = countLines(lines);
   const rows = getCardRows(note, lines, searchTerms);
-  const hasProgress = note.isChecklist && lines.length > 0;
+  const totalCount = note.isChecklist ? lines.length : 0;
   const hasAudio = note.audioPath !== null;
   const placeholderTitle = reminder
     ? t(`reminders.untitled.${reminder.requestedStrength}`)
@@ -45,7 +40,7 @@ export const NoteCard = memo(function NoteCard({ noteId, searchTerms = [], onPre
   const nameParts = [
     title,
     ...rows.map((row) => row.text),
-    hasProgress && t("board.card.progress", { doneCount, totalCount: lines.length }),
+    totalCount > 0 && t("board.card.progress", { doneCount, totalCount }),
     hasAudio && t("board.card.hasRecording"),
     reminder && t("board.card.hasReminder"),
   ];
@@ -67,24 +62,7 @@ export const NoteCard = memo(function NoteCard({ noteId, searchTerms = [], onPre
           </AppText>
         )}
         <CardContent note={note} lines={lines} rows={rows} searchTerms={searchTerms} />
-        {(hasAudio || reminder) && (
-          <BadgeGroup>
-            {hasAudio && (
-              <Badge
-                icon={MicrophoneIcon}
-                label={note.audioDurationSec === null ? t("board.filters.voice") : formatDuration(note.audioDurationSec)}
-                colour={accent}
-              />
-            )}
-            {reminder && <ReminderBadges reminder={reminder} colour={accent} />}
-          </BadgeGroup>
-        )}
-        {hasProgress && (
-          <View style={styles.progress}>
-            <ProgressBar value={doneCount} maxValue={lines.length} colour={accent} />
-            <AppText variant="badge" colour={accent}>{`${doneCount}/${lines.length}`}</AppText>
-          </View>
-        )}
+        <CardFooter note={note} reminder={reminder} doneCount={doneCount} totalCount={totalCount} />
       </FoldedCard>
     </Pressable>
   );
@@ -94,5 +72,4 @@ const styles = StyleSheet.create({
   cell: { margin: spacing.md / 2 },
   pressed: { opacity: 0.9, transform: [{ scale: 0.98 }] },
   card: { minHeight: 64, gap: spacing.sm, padding: 14 },
-  progress: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginTop: spacing.xs, marginRight: 10 },
 });

@@ -10,6 +10,9 @@ import { NoteCard, type NoteCardProps } from "./NoteCard";
 /** Every narrower grid has the same columns as this one, so a phone needs no second render after layout. */
 const MIN_GRID_WIDTH = 560;
 const MIN_COLUMN_WIDTH = 200;
+const DRAW_DISTANCE = 250;
+/** Each keystroke renders every mounted card, so a search keeps fewer of them beyond the screen. */
+const SEARCH_DRAW_DISTANCE = 50;
 
 interface NoteGridProps extends Omit<NoteCardProps, "noteId"> {
   noteIds: string[];
@@ -36,6 +39,7 @@ export function NoteGrid({ noteIds, ...cardProps }: NoteGridProps) {
         masonry
         CellRendererComponent={GridCell}
         numColumns={getColumnCount(gridWidth, fontScale)}
+        drawDistance={cardProps.searchTerms ? SEARCH_DRAW_DISTANCE : DRAW_DISTANCE}
         data={noteIds}
         keyExtractor={(noteId) => noteId}
         renderItem={({ item: noteId }) => <NoteCard noteId={noteId} {...cardProps} />}

@@ -1,4 +1,4 @@
-import { Stack } from "expo-router";
+import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 
 import { useAppSelector } from "@/hooks/useAppStore";
@@ -9,14 +9,15 @@ import { LaunchRequestHandler } from "./LaunchRequestHandler";
 import { StorageErrorScreen } from "./StorageErrorScreen";
 import { ToastTimer } from "./ToastTimer";
 
-const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colours.background } };
+const SCREEN_OPTIONS = { headerShown: false };
+const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colours.background } };
 
 export function RootLayout() {
   const isReady = useAppSelector((state) => state.storage.status === "ready");
   const failure = useAppSelector((state) => state.storage.failure);
 
   return (
-    <>
+    <ThemeProvider value={NAVIGATION_THEME}>
       <StatusBar style="light" />
       {failure && <StorageErrorScreen failure={failure} />}
       {isReady && (
@@ -27,6 +28,6 @@ export function RootLayout() {
           <ToastTimer />
         </>
       )}
-    </>
+    </ThemeProvider>
   );
 }
