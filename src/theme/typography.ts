@@ -8,7 +8,7 @@ export const fonts = {
 };
 
 export const typography = StyleSheet.create({
-  display: { fontFamily: fonts.bold, fontSize: 60, lineHeight: 72, letterSpacing: -1.5, fontVariant: ["tabular-nums"] },
+  display: { fontFamily: fonts.bold, fontSize: 60, lineHeight: 72, letterSpacing: -1.5 },
   screenTitle: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
   noteTitle: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },
   sheetTitle: { fontFamily: fonts.semiBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },

@@ -71,5 +71,5 @@ export const NoteCard = memo(function NoteCard({ noteId, searchTerms = [], onPre
 const styles = StyleSheet.create({
   cell: { margin: spacing.md / 2 },
   pressed: { opacity: 0.9, transform: [{ scale: 0.98 }] },
-  card: { minHeight: 64, gap: spacing.sm, padding: 14 },
+  card: { minHeight: 64, gap: spacing.sm, padding: 14, paddingBottom: 17 },
 });

@@ -3,9 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { colours, sizes, spacing } from "@/theme";
-
-import { Background } from "./Background";
+import { sizes, spacing, surfaces } from "@/theme";
 
 export interface PageProps {
   children: ReactNode;
@@ -20,8 +18,7 @@ export function Page({ children, isFullWidth = false, avoidsKeyboard = false }: 
   const { top, right, bottom, left } = useSafeAreaInsets();
   const safeArea = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
   return (
-    <View style={styles.page}>
-      <Background />
+    <View style={[styles.fill, surfaces.page]}>
       <KeyboardAvoidingView behavior="padding" enabled={avoidsKeyboard} keyboardVerticalOffset={-bottom} style={styles.fill}>
         <View style={[styles.fill, safeArea, !isFullWidth && styles.centredColumn]}>{children}</View>
       </KeyboardAvoidingView>
@@ -40,7 +37,6 @@ export function PageActions({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: colours.background },
   fill: { flex: 1 },
   centredColumn: { width: "100%", maxWidth: sizes.maxContentWidth, alignSelf: "center" },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.md },

@@ -47,7 +47,7 @@ export function RecordingMonitor({ recording, onEnded }: RecordingMonitorProps) 
           {t(recording ? "voice.recording" : "voice.ready")}
         </AppText>
       </View>
-      <AppText role="timer" variant="display" maxFontSizeMultiplier={1.2}>
+      <AppText role="timer" variant="display" maxFontSizeMultiplier={1.2} style={styles.timer}>
         {formatDuration(durationMs / SECOND_MS)}
       </AppText>
       <AppText variant="body" colour={colours.textSecondary}>
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
   },
   statusDot: { width: 8, height: 8, borderRadius: radii.round, backgroundColor: colours.textMuted },
   recordingDot: { backgroundColor: colours.recording },
+  timer: { fontVariant: ["tabular-nums"] },
   bars: { height: MAX_BAR_HEIGHT, flexDirection: "row", alignItems: "center", gap: spacing.xs, marginTop: spacing.xxl },
   bar: { width: 4, borderRadius: radii.round, backgroundColor: colours.link },
 });

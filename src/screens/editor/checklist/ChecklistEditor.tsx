@@ -21,7 +21,7 @@ import { useLineReordering } from "./useLineReordering";
 import { useScrollToFocus } from "./useScrollToFocus";
 
 const ROW_TRANSITION = LinearTransition.duration(motion.medium.duration);
-const DRAGGED_ROW_STYLE = { opacity: 1 };
+const DRAGGED_ROW_STYLE = { opacity: 1, transform: [{ scale: 0.97 }] };
 
 function getItemKey(item: string): string {
   return item;
