@@ -12,7 +12,7 @@ export interface ScheduleResult {
 export interface ReminderScheduler {
   /**
    * Inserts or replaces the entry for `request.osAlarmId`. With an unchanged `revision` the pending, ringing, snoozed or
-   * answered occurrence is kept, and only the label and strength change. A new entry that is overdue fires at once if it is
+   * ended occurrence is kept, and only the label and strength change. A new entry that is overdue fires at once if it is
    * under one hour late, and is missed otherwise.
    */
   schedule(request: ScheduleRequest): Promise<ScheduleResult>;

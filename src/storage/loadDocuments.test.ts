@@ -52,7 +52,7 @@ it("fails as unreadable, and not as empty, when a read is rejected", async () =>
   await expect(loadDocuments(files, NOW)).rejects.toMatchObject({ failure: { reason: "unreadable" } });
 });
 
-it("sets a damaged target aside and promotes .tmp, which the next write would overwrite", async () => {
+it("quarantines a damaged target and promotes .tmp, which the next write would overwrite", async () => {
   const files = createFiles([DAMAGED, TEMPORARY, null]);
 
   await loadDocuments(files, NOW);

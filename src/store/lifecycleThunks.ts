@@ -7,11 +7,11 @@ import { documentsLoaded } from "./actions";
 import { eraseDeletedRecords } from "./notes/eraseDeletedRecords";
 import { readPermissions, refreshPermissions } from "./permissions/permissionThunks";
 import { selectActiveReminders } from "./reminders/reminderSelectors";
-import { cancelOrphanedReminders, restoreRemindersOfOpenLines } from "./reminders/reminderThunks";
+import { cancelOrphanedReminders, restoreRemindersOfOpenLines } from "./reminders/repairThunks";
 import { loadFailed, loadRestarted } from "./storage/storageSlice";
 import type { AppThunk } from "./types";
 
-/** Loads the documents, after setting `damagedName` aside if it is given. Resolves to false when they cannot be loaded. */
+/** Loads the documents, after quarantining `damagedName` if it is given. Resolves to false when they cannot be loaded. */
 function loadState(damagedName?: DocumentName): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { services: { files, clock } }) => {
     try {
@@ -27,7 +27,7 @@ function loadState(damagedName?: DocumentName): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Loads the state and brings it, the scheduler and the widgets up to date. It also runs with the app closed, and never rejects. */
+/** Loads the state and synchronises the scheduler and the widgets with it. It also runs with the app closed, and never rejects. */
 export function startApp(damagedName?: DocumentName): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, effects }) => {
     try {
@@ -46,7 +46,7 @@ export function startApp(damagedName?: DocumentName): AppThunk<Promise<void>> {
   };
 }
 
-/** Loads again after a failure. With `damagedName`, that document is set aside and starts empty. */
+/** Loads again after a failure. With `damagedName`, that document is quarantined and starts empty. */
 export function retryLoad(damagedName?: DocumentName): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (getState().storage.status !== "failed") return;

@@ -6,7 +6,7 @@ import type { RootState } from "./rootReducer";
 
 export type { RootState };
 
-/** Carries the state out to storage, the scheduler and the widgets, and carries native events in. No method rejects. */
+/** Writes the state to storage, the scheduler and the widgets, and applies native events to it. No method rejects. */
 export interface Effects {
   /** Saves and synchronises pending changes now. Resolves to false when a document could not be written. */
   flushChanges(): Promise<boolean>;

@@ -113,7 +113,7 @@ describe("a document with no usable version", () => {
     expect(device.getNotificationTitles()).toEqual(["bread"]);
   });
 
-  it("opens with the other documents and the waiting events once it is set aside", async () => {
+  it("opens with the other documents and the waiting events once it is quarantined", async () => {
     await device.startApp();
     device.services.widgets.tapRow(1, 0);
     await device.waitUntilIdle();

@@ -12,7 +12,7 @@ import { Page, PageActions } from "@/components/ui/Page";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useAppActiveChange } from "@/hooks/useAppActiveChange";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
-import { openExactAlarmSettings, requestNotificationsOnce } from "@/store/permissions/permissionThunks";
+import { openExactAlarmSettings } from "@/store/permissions/permissionThunks";
 import { colours, spacing } from "@/theme";
 
 interface ExactAlarmExplainerProps {
@@ -35,11 +35,9 @@ export function ExactAlarmExplainer({ onBack, onOpenSettings, onFinish }: ExactA
     if (hasAccess) handleAccessGranted();
   }, [hasAccess]);
 
-  async function openSettings(): Promise<void> {
-    // Saving the first reminder shows this prompt, and the settings page would cover it.
-    await dispatch(requestNotificationsOnce());
+  function openSettings(): void {
     onOpenSettings?.();
-    await dispatch(openExactAlarmSettings());
+    void dispatch(openExactAlarmSettings());
   }
 
   return (

@@ -8,7 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Sheet } from "@/components/ui/Sheet";
 import type { ReminderDraft } from "@/domain/reminders/reminder";
-import { createDefaultDraft, resolveDraft } from "@/domain/reminders/reminderDraft";
+import { createDefaultDraft, moveRepeatStartToToday, resolveDraft } from "@/domain/reminders/reminderDraft";
 import { useCurrentMinute } from "@/hooks/useCurrentMinute";
 import { useServices } from "@/hooks/useServices";
 import { formatOccurrence, formatTimeUntil } from "@/i18n/reminderLabels";
@@ -35,7 +35,9 @@ export function ReminderSheet({ subtitle, existingDraft, reopenedTarget, onSubmi
   const { t } = useTranslation();
   const preferences = useServices().locale.getPreferences();
   const now = useCurrentMinute();
-  const [draft, setDraft] = useState(() => existingDraft ?? createDefaultDraft(now));
+  const [draft, setDraft] = useState(() =>
+    existingDraft ? moveRepeatStartToToday(existingDraft, now) : createDefaultDraft(now),
+  );
   // Fixed at mount, so that the buttons do not change while the sheet closes.
   const [isExisting] = useState(existingDraft !== null);
   const { firstOccurrence, error } = resolveDraft(draft, now);

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { colours, sizes, spacing } from "@/theme";
 
 import { AppText } from "./AppText";
-import type { IconComponent } from "./icons";
+import { CheckIcon, type IconComponent } from "./icons";
 
 export interface ListRowProps {
   icon: IconComponent;
@@ -43,6 +43,7 @@ export function ListRow({
         )}
       </View>
       {children}
+      {isChecked && <CheckIcon size={22} color={colours.link} strokeWidth={2.2} />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

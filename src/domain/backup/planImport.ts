@@ -15,8 +15,8 @@ export interface LocalData {
   settings: Settings;
 }
 
-export type AdditionType = "newNotes" | "updatedNotes" | "continuations" | "reminders" | "recordings" | "settings";
-export type OmissionType =
+type AdditionType = "newNotes" | "updatedNotes" | "continuations" | "reminders" | "recordings" | "settings";
+type OmissionType =
   "existingNotes" | "archivedNotes" | "trashedNotes" | "emptyNotes" | "attachments" | "missingRecordings" | "pastReminders";
 
 export interface ImportSummary {

@@ -25,7 +25,7 @@ it.each([
     { state: "snoozed", snoozeUntil: FUTURE },
   ],
   ["dismisses an elapsed snooze", { fireAt: PAST, state: "snoozed", snoozeUntil: PAST }, { state: "dismissed" }],
-  ["does not revive a completed one-off", { fireAt: FUTURE, state: "completed" }, { state: "completed" }],
+  ["does not reactivate a completed one-off", { fireAt: FUTURE, state: "completed" }, { state: "completed" }],
   ["advances a repeat", { ...DAILY, state: "ringing" }, { state: "scheduled", fireAt: "2027-01-14T08:00:00.000Z" }],
   ["keeps a repeat's later start", { ...DAILY, fireAt: "2027-02-01T08:00:00.000Z" }, { fireAt: "2027-02-01T08:00:00.000Z" }],
   ["dismisses a weekly repeat with no weekday", { ...DAILY, repeat: "weekly" }, { state: "dismissed" }],

@@ -6,7 +6,7 @@ function createPreview(text, subject = "") {
   return createCapturePreview({ text, subject }, new Date(TEST_START_TIME));
 }
 
-it("carries a parsed repeat into the draft", () => {
+it("copies a parsed repeat into the draft", () => {
   expect(createPreview("alarm at 6:30 every weekday").parsedDraft.reminder).toEqual({
     fireAt: "2027-01-14T06:30:00.000Z",
     repeat: "weekdays",
@@ -16,7 +16,7 @@ it("carries a parsed repeat into the draft", () => {
   });
 });
 
-it("carries the done state of parsed lines into the draft", () => {
+it("copies the done state of parsed lines into the draft", () => {
   expect(createPreview("- [x] milk\n- [ ] eggs").parsedDraft.lines.map(({ done }) => done)).toEqual([true, false]);
 });
 

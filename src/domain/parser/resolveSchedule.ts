@@ -2,7 +2,7 @@ import { parseDate } from "chrono-node/en";
 
 import { getDueWeekdays, getNextOccurrence } from "@/domain/reminders/occurrences";
 import type { ReminderDraft } from "@/domain/reminders/reminder";
-import { getStartOfDay, type LocalTime, resolveLocalTime } from "@/domain/time/localTime";
+import { formatLocalTime, getStartOfDay, type LocalTime, resolveLocalTime } from "@/domain/time/localTime";
 
 import { hasTimeUnit } from "./phrases/durationRules";
 import { hasDay, hasRepeat, type TimeFields } from "./phrases/timePhrase";
@@ -15,7 +15,7 @@ export type Schedule = Omit<ReminderDraft, "strength">;
 const MAX_YEAR = 9999;
 
 function toLocalTime({ hour, minute }: TimeOfDay): LocalTime {
-  return [hour % 24, minute].map((value) => String(value).padStart(2, "0")).join(":");
+  return formatLocalTime(hour % 24, minute);
 }
 
 /** Measured in UTC, because chrono otherwise adds wall-clock time, which is an hour off across a daylight-saving change. */

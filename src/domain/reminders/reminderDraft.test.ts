@@ -1,7 +1,13 @@
 import { createDraftFixture } from "~/test/fixtures/drafts";
 import { createReminderFixture } from "~/test/fixtures/records";
 
-import { createDefaultDraft, createDraftFromReminder, resolveDraft, resolvePreset } from "./reminderDraft";
+import {
+  createDefaultDraft,
+  createDraftFromReminder,
+  moveRepeatStartToToday,
+  resolveDraft,
+  resolvePreset,
+} from "./reminderDraft";
 
 const NOW = new Date("2027-01-13T14:00:30");
 
@@ -53,5 +59,21 @@ describe("resolveDraft", () => {
     const draft = createDraftFixture({ repeat, weekdays: [5, 1], localTime: "08:00" });
 
     expect(resolveDraft(draft, NOW).rule).toEqual({ repeat, weekdays, localTime });
+  });
+});
+
+describe("moveRepeatStartToToday", () => {
+  const NEXT_MONDAY = { fireAt: "2027-01-18T20:00:00.000Z", localTime: "20:00" };
+
+  it("lets a weekly repeat that becomes daily fire today", () => {
+    const draft = moveRepeatStartToToday(createDraftFixture({ ...NEXT_MONDAY, repeat: "weekly", weekdays: [1] }), NOW);
+
+    expect(resolveDraft({ ...draft, repeat: "daily" }, NOW).firstOccurrence).toEqual(new Date("2027-01-13T20:00"));
+  });
+
+  it.each(["none", "daily"])("keeps a later start date that was chosen with repeat %s", (repeat) => {
+    const draft = createDraftFixture({ ...NEXT_MONDAY, repeat });
+
+    expect(moveRepeatStartToToday(draft, NOW).fireAt).toBe("2027-01-18T20:00:00.000Z");
   });
 });

@@ -55,3 +55,13 @@ export function resolveDraft(draft: ReminderDraft, now: Date): DraftResolution {
   const firstOccurrence = getNextOccurrence(rule, new Date(searchStartMs));
   return firstOccurrence ? { rule, firstOccurrence, error: null } : { rule, firstOccurrence: fireAt, error: "noWeekday" };
 }
+
+/**
+ * Returns `draft` with today as its earliest date, unless that would add an occurrence. Without this, changing a weekly
+ * repeat to daily would skip every day before its next weekly occurrence.
+ */
+export function moveRepeatStartToToday(draft: ReminderDraft, now: Date): ReminderDraft {
+  const { rule, firstOccurrence } = resolveDraft(draft, now);
+  if (rule.localTime === null || getNextOccurrence(rule, now)?.getTime() !== firstOccurrence.getTime()) return draft;
+  return { ...draft, fireAt: resolveLocalTime(now, rule.localTime).toISOString() };
+}

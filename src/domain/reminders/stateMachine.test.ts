@@ -1,6 +1,6 @@
 import { createReminderFixture } from "~/test/fixtures/records";
 
-import { applyLineDone, applyLineReopened, applyReminderEvent, isAnsweredByLine } from "./stateMachine";
+import { applyLineDone, applyLineReopened, applyReminderEvent, isCompletedByLine } from "./stateMachine";
 
 const DAILY = { repeat: "daily", localTime: "17:00" };
 
@@ -39,7 +39,7 @@ describe("applyReminderEvent", () => {
     expect(applyEvent({ ...DAILY, fireAt }, "reminderMissed").fireAt).toBe(fireAt);
   });
 
-  it.each(["completed", "dismissed", "cancelled"])("does not revive a %s reminder", (state) => {
+  it.each(["completed", "dismissed", "cancelled"])("does not reactivate a %s reminder", (state) => {
     expect(applyEvent({ state }, "reminderFired").state).toBe(state);
   });
 });
@@ -69,7 +69,7 @@ describe("line changes", () => {
     ["ringing", "16:59", false],
     ["ringing", "17:06", false],
     ["scheduled", "17:01", false],
-  ])("isAnsweredByLine at 17:05 for a %s reminder with doneAt %s is %s", (state, doneTime, expected) => {
-    expect(isAnsweredByLine(createReminderFixture({ state }), getTimestamp(doneTime), getTimestamp("17:05"))).toBe(expected);
+  ])("isCompletedByLine at 17:05 for a %s reminder with doneAt %s is %s", (state, doneTime, expected) => {
+    expect(isCompletedByLine(createReminderFixture({ state }), getTimestamp(doneTime), getTimestamp("17:05"))).toBe(expected);
   });
 });

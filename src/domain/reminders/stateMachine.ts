@@ -11,7 +11,7 @@ function endOccurrence(reminder: Reminder, finalState: "completed" | "dismissed"
   return { ...reminder, state: "scheduled", snoozeUntil: null, fireAt: nextOccurrence.toISOString() };
 }
 
-/** Applies a transition that the scheduler reported. No event revives an inactive reminder. */
+/** Applies a transition that the scheduler reported. No event reactivates an inactive reminder. */
 export function applyReminderEvent(reminder: Reminder, event: ReminderEvent): Reminder {
   if (!isReminderActive(reminder)) return reminder;
   switch (event.type) {
@@ -48,7 +48,7 @@ export function applyLineReopened(reminder: Reminder, now: Timestamp): Reminder 
  * True when the reminder is ringing or snoozed and its line was marked done at `doneAt`, after it fired.
  * A `doneAt` later than `now` was recorded before the clock was set back, so it belongs to another occurrence.
  */
-export function isAnsweredByLine(reminder: Reminder, doneAt: Timestamp | null, now: Timestamp): boolean {
+export function isCompletedByLine(reminder: Reminder, doneAt: Timestamp | null, now: Timestamp): boolean {
   const hasFired = reminder.state === "ringing" || reminder.state === "snoozed";
   return hasFired && doneAt !== null && doneAt >= reminder.fireAt && doneAt <= now;
 }

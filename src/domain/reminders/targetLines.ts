@@ -25,3 +25,12 @@ export function getLinesToReopen(reminder: Reminder, targetLines: readonly Check
   if (dueDayStart === null || dueDayStart < getStartOfDay(new Date(reminder.fireAt))) return [];
   return targetLines.filter((line) => line.doneAt !== null && new Date(line.doneAt) < dueDayStart);
 }
+
+/**
+ * Returns the `doneAt` for a Done at `completedAt`. A repeat's occurrence from an earlier date counts for that date, so that
+ * the line reopens for today's occurrence.
+ */
+export function getCompletionTimestamp(reminder: Reminder, completedAt: Date): Timestamp {
+  const isFromEarlierDate = reminder.repeat !== "none" && new Date(reminder.fireAt) < getStartOfDay(completedAt);
+  return isFromEarlierDate ? reminder.fireAt : completedAt.toISOString();
+}

@@ -3,8 +3,12 @@ import { MINUTE_MS } from "./durations";
 /** A wall-clock time as "HH:mm" on the 24-hour clock. */
 export type LocalTime = string;
 
+export function formatLocalTime(hour: number, minute: number): LocalTime {
+  return [hour, minute].map((value) => String(value).padStart(2, "0")).join(":");
+}
+
 export function getLocalTime(date: Date): LocalTime {
-  return [date.getHours(), date.getMinutes()].map((value) => String(value).padStart(2, "0")).join(":");
+  return formatLocalTime(date.getHours(), date.getMinutes());
 }
 
 /**

@@ -17,7 +17,7 @@ interface NoteSnapshot {
   colour: NoteColour;
 }
 
-export interface TextSnapshot extends NoteSnapshot {
+interface TextSnapshot extends NoteSnapshot {
   kind: "text";
   body: string;
 }
@@ -33,7 +33,7 @@ export interface ChecklistSnapshot extends NoteSnapshot {
   pendingUndo: { row: WidgetRow; expiresAtMs: number } | null;
 }
 
-export interface RemovedSnapshot {
+interface RemovedSnapshot {
   kind: "removed";
   widgetId: number;
 }

@@ -2,14 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
-import { ArchiveBoxIcon, ArrowDownTrayIcon, CheckIcon, SquaresPlusIcon } from "@/components/ui/icons";
+import { ArchiveBoxIcon, ArrowDownTrayIcon, SquaresPlusIcon } from "@/components/ui/icons";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { PageActions } from "@/components/ui/Page";
 import { Section } from "@/components/ui/Section";
 import { hasAdditions, type ImportOptions } from "@/domain/backup/planImport";
 import type { ImportPreview } from "@/store/backup/importFile";
-import { colours } from "@/theme";
 
 import { CountSection } from "./CountSection";
 import { OmissionSection } from "./OmissionSection";
@@ -49,9 +48,7 @@ export function ImportPreviewStep({ preview, onConfirm, onCancel }: ImportPrevie
                   label={t(`backup.import.preview.${name}`)}
                   isChecked={value === includesArchived}
                   onPress={() => setIncludesArchived(value)}
-                >
-                  {value === includesArchived && <CheckIcon size={22} color={colours.link} strokeWidth={2.2} />}
-                </ListRow>
+                />
               ))}
             </ListGroup>
           </Section>

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { ReminderSheet } from "@/components/reminders/ReminderSheet";
-import { useExactAlarmCheck } from "@/components/reminders/useExactAlarmCheck";
+import { useReminderPermissions } from "@/components/reminders/useReminderPermissions";
 import { Banner } from "@/components/ui/Banner";
 import type { ReminderDraft, ReminderTarget } from "@/domain/reminders/reminder";
 import { createDraftFromReminder } from "@/domain/reminders/reminderDraft";
@@ -19,14 +19,14 @@ interface StoredReminderSheetProps {
 export function StoredReminderSheet({ target, isChecklist, onClosed }: StoredReminderSheetProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { saveWithAccessCheck, explainer } = useExactAlarmCheck();
+  const { saveWithPermissionCheck, explainer } = useReminderPermissions();
   const reminder = useAppSelector((state) => selectActiveReminder(state, target));
   const targetText = useAppSelector((state) => selectTargetText(state, target));
   const reopenedTarget = target.lineId === null ? "checklist" : "line";
 
   function submitDraft(draft: ReminderDraft | null, closeSheet: () => void): void {
     const save = () => dispatch(draft ? setReminder(target, draft) : removeReminder(target));
-    saveWithAccessCheck(draft, { save, finish: closeSheet });
+    void saveWithPermissionCheck(draft, { save, finish: closeSheet });
   }
 
   return (

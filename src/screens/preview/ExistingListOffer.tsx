@@ -15,7 +15,7 @@ interface ExistingListOfferProps {
   onAccept: (checklistId: string) => void;
 }
 
-/** Offers to add a captured list to the checklist that has the same title and room for its lines. */
+/** Offers to add a captured list to the checklist that has the same title and capacity for its lines. */
 export function ExistingListOffer({ draft, onAccept }: ExistingListOfferProps) {
   const { t } = useTranslation();
   const checklist = useAppSelector((state) => (draft.isChecklist ? selectChecklistByTitle(state, draft.title) : undefined));

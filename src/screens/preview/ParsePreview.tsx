@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { ColourPicker } from "@/components/notes/ColourPicker";
-import { useExactAlarmCheck } from "@/components/reminders/useExactAlarmCheck";
+import { useReminderPermissions } from "@/components/reminders/useReminderPermissions";
 import { Screen } from "@/components/Screen";
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
@@ -42,7 +42,7 @@ export function ParsePreview({ input, onInputConsumed, onFinish }: ParsePreviewP
   const dispatch = useAppDispatch();
   const { clock } = useServices();
   const now = useCurrentMinute();
-  const { saveWithAccessCheck, explainer } = useExactAlarmCheck();
+  const { saveWithPermissionCheck, explainer } = useReminderPermissions();
   const [{ parsedDraft, plainDraft, warnings }] = useState(() => createCapturePreview(input, clock.getNow()));
   const [draft, setDraft] = useState(parsedDraft);
   const [colour, setColour] = useState(useAppSelector((state) => state.settings.defaultColour));
@@ -61,7 +61,7 @@ export function ParsePreview({ input, onInputConsumed, onFinish }: ParsePreviewP
       dispatch(checklistId ? addDraftToChecklist(savedDraft, checklistId) : createNoteFromDraft(savedDraft, colour));
       consumeInput();
     }
-    saveWithAccessCheck(savedDraft.reminder, { save, finish: onFinish });
+    void saveWithPermissionCheck(savedDraft.reminder, { save, finish: onFinish });
   }
 
   function saveAsPlainText(): void {

@@ -111,3 +111,24 @@ it.each(["", " \n"])("rejects the text %j with a toast", async (text) => {
   expect(getWindowTitle()).toBe("Notes");
   expect(screen.getByRole("alert")).toHaveTextContent("Stickler can only save text, and that share had none");
 });
+
+it("stays in front until the notification prompt of a first reminder has closed", async () => {
+  const services = await createTestServices();
+  services.permissions.state.update({ notifications: "requestable" });
+  services.permissions.showPrompt = () => new Promise(() => {});
+  await renderApp(services);
+  await shareText(services, "remind me at 5 to take pills");
+
+  await pressControl("Confirm");
+
+  expect(services.launch.state.get().returnCount).toBe(0);
+});
+
+it("keeps the share pending when Android destroys the activity", async () => {
+  const { services, store } = await launchApp();
+  await shareText(services, "shared text");
+
+  await screen.unmount();
+
+  expect(store.getState().launch.pendingShares).toMatchObject([{ text: "shared text" }]);
+});

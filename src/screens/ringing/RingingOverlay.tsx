@@ -2,7 +2,7 @@ import { OverlayWindow } from "@/components/ui/OverlayWindow";
 import { TEST_ALARM } from "@/domain/reminders/osAlarmIds";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useServices } from "@/hooks/useServices";
-import { selectRingingAlarms } from "@/store/reminders/reminderSelectors";
+import { selectIsAlarmRinging, selectRingingAlarms } from "@/store/reminders/reminderSelectors";
 
 import { ReminderAlarmCard, TestAlarmCard } from "./AlarmCard";
 import { RingingScreen } from "./RingingScreen";
@@ -11,8 +11,8 @@ import { RingingScreen } from "./RingingScreen";
 export function RingingOverlay() {
   const { launch } = useServices();
   const [reminder, ...otherReminders] = useAppSelector(selectRingingAlarms);
-  const isTestAlarmRinging = useAppSelector((state) => state.testAlarm.isRinging);
-  if (!reminder && !isTestAlarmRinging) return null;
+  const isAlarmRinging = useAppSelector(selectIsAlarmRinging);
+  if (!isAlarmRinging) return null;
 
   const schedulerKey = reminder ? { reminderId: reminder.id, osAlarmId: reminder.osAlarmId } : TEST_ALARM;
   return (

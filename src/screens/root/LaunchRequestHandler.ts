@@ -1,7 +1,7 @@
 import { type Href, useRouter } from "expo-router";
 import { useEffect } from "react";
 
-import { useAppDispatch } from "@/hooks/useAppStore";
+import { useAppStore } from "@/hooks/useAppStore";
 import { useServices } from "@/hooks/useServices";
 import { i18n } from "@/i18n";
 import { getNoteHref } from "@/navigation/routes";
@@ -13,6 +13,10 @@ import { selectNote } from "@/store/notes/noteSelectors";
 import { toastShown } from "@/store/toast/toastSlice";
 import type { AppThunk } from "@/store/types";
 
+function getShareHref(shareId: string): Href {
+  return { pathname: "/share", params: { shareId } };
+}
+
 function acceptShare(text: string, subject: string): AppThunk<Href | null> {
   return (dispatch, _getState, { services }) => {
     if (text.trim() === "") {
@@ -21,7 +25,7 @@ function acceptShare(text: string, subject: string): AppThunk<Href | null> {
     }
     const shareId = services.createId();
     dispatch(shareReceived({ id: shareId, text, subject }));
-    return { pathname: "/share", params: { shareId } };
+    return getShareHref(shareId);
   };
 }
 
@@ -50,7 +54,7 @@ function acceptRequest(request: LaunchRequest): AppThunk<Href | null> {
 
 /** Opens the route for each share, tile, shortcut, widget or notification request. */
 export function LaunchRequestHandler() {
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   // The imported `router` throws until the first render has finished, and a request can be waiting before that.
   const router = useRouter();
   const { launch } = useServices();
@@ -66,10 +70,12 @@ export function LaunchRequestHandler() {
         else router.navigate(href);
       }
     }
+    // The store outlives an activity that Android recreates, and the routes do not.
+    for (const { id } of getState().launch.pendingShares) router.push(getShareHref(id));
     const unsubscribe = launch.subscribe(openWaitingRequests);
     openWaitingRequests();
     return unsubscribe;
-  }, [dispatch, launch, router]);
+  }, [dispatch, getState, launch, router]);
 
   return null;
 }

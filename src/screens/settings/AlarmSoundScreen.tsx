@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/Screen";
 import { AppText } from "@/components/ui/AppText";
-import { BellIcon, BoltIcon, CheckIcon, DevicePhoneMobileIcon, type IconComponent, SunIcon } from "@/components/ui/icons";
+import { BellIcon, BoltIcon, DevicePhoneMobileIcon, type IconComponent, SunIcon } from "@/components/ui/icons";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { PageContent } from "@/components/ui/Page";
@@ -48,9 +48,7 @@ export function AlarmSoundScreen() {
               description={t(`settings.soundDescriptions.${sound}`)}
               isChecked={sound === selectedSound}
               onPress={() => selectSound(sound)}
-            >
-              {sound === selectedSound && <CheckIcon size={22} color={colours.link} strokeWidth={2.2} />}
-            </ListRow>
+            />
           ))}
         </ListGroup>
         <AppText variant="caption" colour={colours.textSecondary} isCentred>

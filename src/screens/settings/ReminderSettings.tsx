@@ -7,7 +7,7 @@ import { ListGroup } from "@/components/ui/ListGroup";
 import { Section } from "@/components/ui/Section";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { enableNotifications } from "@/store/permissions/permissionThunks";
-import { startTestAlarm } from "@/store/reminders/reminderThunks";
+import { startTestAlarm } from "@/store/reminders/startTestAlarm";
 import { toastShown } from "@/store/toast/toastSlice";
 
 import { PermissionRow } from "./PermissionRow";

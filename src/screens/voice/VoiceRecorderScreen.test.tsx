@@ -172,3 +172,28 @@ it("reports a busy microphone, and records on Try again", async () => {
 
   expect(screen.getByText("Recording")).toBeOnTheScreen();
 });
+
+describe("while the recorder is not visible", () => {
+  it("does not start after Back during the permission check", async () => {
+    const { services } = await launchApp();
+    services.permissions.getMicrophoneStatus = () => new Promise((resolve) => setTimeout(resolve, 1_000, "granted"));
+    await pressControl("Voice note");
+
+    await pressAndroidBack();
+    await advanceTime(2_000);
+
+    expect(services.voiceRecorder.isRecording).toBe(false);
+  });
+
+  it("does not start from the tile behind a ringing alarm", async () => {
+    const { services } = await launchApp({
+      notes: [createNoteFixture()],
+      reminders: [createReminderFixture({ strength: "alarm" })],
+    });
+    await runAndSettle(() => services.reminderScheduler.advanceTo(new Date("2027-01-13T17:00")));
+
+    await runAndSettle(() => services.launch.sendRequest({ type: "voiceNote" }));
+
+    expect(services.voiceRecorder.isRecording).toBe(false);
+  });
+});

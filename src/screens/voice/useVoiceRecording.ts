@@ -9,7 +9,7 @@ import type { Recording } from "@/services/VoiceRecorder";
 import { recordingRequestConsumed } from "@/store/launch/launchSlice";
 import { createVoiceNote } from "@/store/notes/captureThunks";
 import { requestMicrophone } from "@/store/permissions/permissionThunks";
-import { selectRingingAlarms } from "@/store/reminders/reminderSelectors";
+import { selectIsAlarmRinging } from "@/store/reminders/reminderSelectors";
 
 type RecorderState =
   | { phase: "ready" | "denied" | "failed" | "discarded" }
@@ -23,6 +23,8 @@ export function useVoiceRecording() {
   const [state, setState] = useState<RecorderState>({ phase: "ready" });
   /** Changes synchronously, so that two interruptions in one frame cannot start or end a recording twice. */
   const activeRecordingRef = useRef<Recording | "starting" | null>(null);
+  /** False while an alarm or another screen covers the recorder, and after it unmounts. The microphone then stays closed. */
+  const isVisibleRef = useRef(false);
 
   function takeActiveRecording(): Recording | null {
     const recording = activeRecordingRef.current;
@@ -38,7 +40,7 @@ export function useVoiceRecording() {
 
   async function openMicrophone(): Promise<RecorderState | null> {
     if (!(await dispatch(requestMicrophone()))) return { phase: "denied" };
-    if (activeRecordingRef.current !== null) return null;
+    if (!isVisibleRef.current || activeRecordingRef.current !== null) return null;
     activeRecordingRef.current = "starting";
     const recording = await voiceRecorder.startRecording(MAX_RECORDING_DURATION_SEC);
     if (activeRecordingRef.current !== "starting") {
@@ -64,21 +66,25 @@ export function useVoiceRecording() {
       .then(() => setState({ phase: "discarded" }), handleFailure);
   }
 
+  const isScreenFocused = useIsFocused();
+  const isVisible = !useAppSelector(selectIsAlarmRinging) && isScreenFocused;
+  const handleInterruption = useEffectEvent(saveRecording);
+  useEffect(() => {
+    if (!isVisible) return;
+    isVisibleRef.current = true;
+    return () => {
+      isVisibleRef.current = false;
+      handleInterruption();
+    };
+  }, [isVisible]);
+
   const isStartRequested = useAppSelector(({ launch }) => launch.isRecordingRequested);
   const handleStartRequest = useEffectEvent(startRecording);
   useEffect(() => {
-    if (!isStartRequested) return;
+    if (!isStartRequested || !isScreenFocused) return;
     dispatch(recordingRequestConsumed());
     handleStartRequest();
-  }, [dispatch, isStartRequested]);
-
-  // The cleanup runs when an alarm starts, another screen covers this one, or this one unmounts.
-  const isScreenFocused = useIsFocused();
-  const isAlarmRinging = useAppSelector((rootState) => selectRingingAlarms(rootState).length > 0);
-  const handleInterruption = useEffectEvent(saveRecording);
-  useEffect(() => {
-    if (isScreenFocused && !isAlarmRinging) return () => handleInterruption();
-  }, [isScreenFocused, isAlarmRinging]);
+  }, [dispatch, isStartRequested, isScreenFocused]);
 
   useAppActiveChange(async (isActive) => {
     if (!isActive) saveRecording();

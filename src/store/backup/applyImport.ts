@@ -9,7 +9,8 @@ import type { AppThunk } from "@/store/types";
 import { selectLocalData } from "./backupSelectors";
 import { commitImport } from "./commitImport";
 import type { ArchiveReader } from "./openArchive";
-import { deleteUnusedPaths, reportProgress, type Task } from "./task";
+import { deleteUnusedPaths } from "./stagingFiles";
+import { reportProgress, type Task } from "./task";
 
 export interface ImportContext {
   archive: ArchiveReader;

@@ -11,7 +11,7 @@ import { selectLines } from "@/store/notes/noteSelectors";
 import { settingsChanged } from "@/store/settings/settingsSlice";
 import type { AppThunk, RootState } from "@/store/types";
 
-import { deleteUnusedPaths } from "./task";
+import { deleteUnusedPaths } from "./stagingFiles";
 
 function attachAudio(note: Note, audioPath: string | undefined): Note {
   return audioPath === undefined ? { ...note, audioDurationSec: null } : { ...note, audioPath };

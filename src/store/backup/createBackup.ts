@@ -3,7 +3,8 @@ import { isReminderActive } from "@/domain/reminders/reminder";
 import type { AppThunk } from "@/store/types";
 
 import { selectNoteBundles } from "./backupSelectors";
-import { isDiskFullError, reportProgress, runInStagingDirectory, type Task } from "./task";
+import { isDiskFullError, runInStagingDirectory } from "./stagingFiles";
+import { reportProgress, type Task } from "./task";
 
 export type BackupCounts = Record<"notes" | "reminders" | "recordings" | "missingRecordings", number>;
 

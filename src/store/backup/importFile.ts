@@ -9,7 +9,8 @@ import { selectLocalData } from "./backupSelectors";
 import { openArchive } from "./openArchive";
 import { readBackup } from "./readBackup";
 import { readKeepExport } from "./readKeepExport";
-import { isDiskFullError, runInStagingDirectory, type Task } from "./task";
+import { isDiskFullError, runInStagingDirectory } from "./stagingFiles";
+import type { Task } from "./task";
 
 /** What the import would do for each value of `includesArchived`. */
 export interface ImportPreview {

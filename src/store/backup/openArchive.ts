@@ -4,7 +4,8 @@ import { splitIntoBatches } from "@/domain/backup/splitIntoBatches";
 import type { DeviceServices } from "@/services/DeviceServices";
 import type { PickedFile } from "@/services/FileDialogs";
 
-import { isDiskFullError, reportProgress, type Task, type TaskProgress } from "./task";
+import { isDiskFullError } from "./stagingFiles";
+import { reportProgress, type Task, type TaskProgress } from "./task";
 
 /** Every extraction reads the archive's whole index, and cannot be cancelled while it matches the requested paths. */
 const EXTRACTION_BATCH_SIZE = 500;

@@ -2,7 +2,7 @@ import type { UnknownAction } from "@reduxjs/toolkit";
 
 import type { NativeEvent, ReminderEvent } from "@/domain/events/nativeEvent";
 import { TEST_ALARM } from "@/domain/reminders/osAlarmIds";
-import { getLinesToReopen } from "@/domain/reminders/targetLines";
+import { getCompletionTimestamp, getLinesToReopen } from "@/domain/reminders/targetLines";
 import { toTimestamp } from "@/domain/time/timestamp";
 import { linesMarkedDone, linesReopened, reminderEventReceived } from "@/store/actions";
 import { selectActiveReminders, selectReminder, selectTargetLines } from "@/store/reminders/reminderSelectors";
@@ -28,7 +28,8 @@ function selectReminderEventActions(state: RootState, event: ReminderEvent): Unk
   const change = { noteId: reminder.noteId, timestamp: toTimestamp(event.timestampMs) };
   const transition = reminderEventReceived({ ...change, event });
   const lineIds = event.type === "reminderCompleted" ? selectTargetLines(state, reminder).map((line) => line.id) : [];
-  return lineIds.length > 0 ? [transition, linesMarkedDone({ ...change, lineIds })] : [transition];
+  const timestamp = getCompletionTimestamp(reminder, new Date(event.timestampMs));
+  return lineIds.length > 0 ? [transition, linesMarkedDone({ ...change, timestamp, lineIds })] : [transition];
 }
 
 function getWidgetLineActions(event: WidgetLineEvent): UnknownAction[] {

@@ -5,7 +5,7 @@ import { createNoteChange } from "@/store/createNoteChange";
 import { selectLine, selectLines } from "@/store/notes/noteSelectors";
 import { selectActiveReminder } from "@/store/reminders/reminderSelectors";
 import { toastShown } from "@/store/toast/toastSlice";
-import type { AppThunk } from "@/store/types";
+import type { AppThunk, RootState } from "@/store/types";
 
 import type { LineReference } from "./lineThunks";
 
@@ -21,20 +21,24 @@ function deleteLinesWithUndo(noteId: string, lines: ChecklistLine[]): AppThunk {
   };
 }
 
-/** Offers Undo, unless the line has neither text nor a reminder. */
+/** True when the line has neither text nor a reminder. */
+function selectIsLineBlank(state: RootState, { id, noteId }: LineReference): boolean {
+  return selectLine(state, noteId, id)?.text.trim() === "" && !selectActiveReminder(state, { noteId, lineId: id });
+}
+
+/** Offers Undo, unless the line is blank. */
 export function deleteLine({ id, noteId }: LineReference): AppThunk {
   return (dispatch, getState, { services }) => {
     const line = selectLine(getState(), noteId, id);
     if (!line) return;
-    const hasContent = line.text.trim() !== "" || selectActiveReminder(getState(), { noteId, lineId: id }) !== undefined;
-    if (hasContent) dispatch(deleteLinesWithUndo(noteId, [line]));
-    else dispatch(linesDeleted({ ...createNoteChange(noteId, services), lineIds: [id] }));
+    if (selectIsLineBlank(getState(), line)) dispatch(linesDeleted({ ...createNoteChange(noteId, services), lineIds: [id] }));
+    else dispatch(deleteLinesWithUndo(noteId, [line]));
   };
 }
 
 export function deleteLineIfBlank(line: LineReference): AppThunk {
   return (dispatch, getState) => {
-    if (selectLine(getState(), line.noteId, line.id)?.text.trim() === "") dispatch(deleteLine(line));
+    if (selectIsLineBlank(getState(), line)) dispatch(deleteLine(line));
   };
 }
 

@@ -139,6 +139,15 @@ describe("deleting lines", () => {
     expect(device.getToastMessage()).toBeUndefined();
   });
 
+  it("does not count a line without text as blank while it has a reminder", async () => {
+    const lineId = await device.dispatch(appendBlankLine(NOTE_ID));
+    await device.setReminder(lineId, DAILY_AT_8);
+
+    await device.dispatch(deleteLineIfBlank(getLineReference(lineId)));
+
+    expect(device.getLineTexts().open).toEqual(["milk", "eggs", "bread", ""]);
+  });
+
   it("deletes the done lines except those with a repeating reminder", async () => {
     await device.setReminder("milk", DAILY_AT_8);
     await markDoneInOrder(["milk", "eggs"]);

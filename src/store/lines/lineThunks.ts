@@ -6,7 +6,7 @@ import { lineMoved, linesInserted, linesMarkedDone, linesReopened, lineTextEdite
 import { createNoteChange } from "@/store/createNoteChange";
 import { selectLines } from "@/store/notes/noteSelectors";
 import { toastShown } from "@/store/toast/toastSlice";
-import type { AppThunk } from "@/store/types";
+import type { AppThunk, RootState } from "@/store/types";
 
 export type LineReference = Pick<ChecklistLine, "id" | "noteId">;
 
@@ -76,17 +76,15 @@ export function moveLineTo({ id, noteId }: LineReference, anchor: LineAnchor): A
 }
 
 /** Returns the open line above (`offset` -1) or below (`offset` 1) `line`. */
-export function getAdjacentLine(line: LineReference, offset: -1 | 1): AppThunk<ChecklistLine | undefined> {
-  return (_dispatch, getState) => {
-    const openLines = getOpenLines(selectLines(getState(), line.noteId));
-    const index = openLines.findIndex(({ id }) => id === line.id);
-    return index === -1 ? undefined : openLines[index + offset];
-  };
+export function selectAdjacentLine(state: RootState, line: LineReference, offset: -1 | 1): ChecklistLine | undefined {
+  const openLines = getOpenLines(selectLines(state, line.noteId));
+  const index = openLines.findIndex(({ id }) => id === line.id);
+  return index === -1 ? undefined : openLines[index + offset];
 }
 
 export function moveLineBy(line: LineReference, offset: -1 | 1): AppThunk {
-  return (dispatch) => {
-    const adjacentLine = dispatch(getAdjacentLine(line, offset));
+  return (dispatch, getState) => {
+    const adjacentLine = selectAdjacentLine(getState(), line, offset);
     if (adjacentLine) dispatch(moveLineTo(line, { side: offset < 0 ? "before" : "after", lineId: adjacentLine.id }));
   };
 }

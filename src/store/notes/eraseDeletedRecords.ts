@@ -11,11 +11,11 @@ export function eraseDeletedRecords(): AppThunk<Promise<void>> {
     const restorableNoteId = noteRestored.match(undoAction) ? undoAction.payload.noteId : null;
     const erasedNotes = notes.byId.values.filter((note) => note.deleted && note.id !== restorableNoteId);
 
-    // `deleted` must be on disk first: otherwise a crash would bring the note back without its audio.
+    // `deleted` must be on disk first: otherwise a crash would restore the note without its audio.
     if (!(await effects.flushChanges())) return;
     try {
       for (const { audioPath } of erasedNotes) if (audioPath !== null) await services.files.deletePath(audioPath);
-      // An import can have brought a note back meanwhile.
+      // An import can have restored a note meanwhile.
       const noteIds = erasedNotes.map((note) => note.id).filter((noteId) => !selectNote(getState(), noteId));
       dispatch(notesErased({ noteIds }));
     } catch (error) {

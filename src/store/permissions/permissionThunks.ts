@@ -38,11 +38,12 @@ function requestNotifications(): AppThunk<Promise<void>> {
   };
 }
 
-/** Shows the system prompt if Android still allows it and it was not shown in this process. */
+/** Shows the system prompt if Android still allows it and it was not shown in this process. Never rejects. */
 export function requestNotificationsOnce(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { notificationStatus, hasRequestedNotifications } = getState().permissions;
-    if (notificationStatus === "requestable" && !hasRequestedNotifications) await dispatch(requestNotifications());
+    if (notificationStatus !== "requestable" || hasRequestedNotifications) return;
+    await dispatch(requestNotifications()).catch((error: unknown) => console.warn("Requesting notifications failed", error));
   };
 }
 

@@ -1,5 +1,5 @@
 import type { ScheduleRequest } from "@/domain/reminders/scheduleRequest";
-import { isAnsweredByLine } from "@/domain/reminders/stateMachine";
+import { isCompletedByLine } from "@/domain/reminders/stateMachine";
 import { getTargetDoneAt } from "@/domain/reminders/targetLines";
 import type { Clock } from "@/services/Clock";
 import type { ReminderScheduler, ScheduleResult } from "@/services/ReminderScheduler";
@@ -42,25 +42,27 @@ export function createReminderSync({ dispatch, getState }: StoreAccess, schedule
   }
 
   /** Sends Done for each ringing or snoozed reminder whose lines were all marked done after it fired. */
-  async function completeAnsweredReminders(): Promise<void> {
+  async function completeRemindersWithDoneLines(): Promise<void> {
     const state = getState();
     const now = clock.getNow().toISOString();
     for (const reminder of selectActiveReminders(state)) {
-      if (!isAnsweredByLine(reminder, getTargetDoneAt(selectTargetLines(state, reminder)), now)) continue;
+      if (!isCompletedByLine(reminder, getTargetDoneAt(selectTargetLines(state, reminder)), now)) continue;
       await scheduler.applyReminderAction(reminder.osAlarmId, "done");
     }
   }
 
   const syncReminders = createSerialRunner(async () => {
-    const previousRequests = isRescheduleRequested ? null : sentRequests;
-    if (previousRequests === null && !isRescheduleRequested) return;
+    const previousRequests = sentRequests;
+    const shouldReschedule = isRescheduleRequested;
+    // Nothing is sent before the first `rescheduleAll`, which follows the waiting events.
+    if (previousRequests === null && !shouldReschedule) return;
     const requests = selectScheduleRequests(getState());
     sentRequests = new Map(requests.map((request) => [request.reminderId, request]));
     isRescheduleRequested = false;
     try {
-      if (previousRequests) await sendDifferences(requests, previousRequests);
+      if (previousRequests && !shouldReschedule) await sendDifferences(requests, previousRequests);
       else await sendRequests(requests, () => scheduler.rescheduleAll(requests));
-      await completeAnsweredReminders();
+      await completeRemindersWithDoneLines();
     } catch (error) {
       console.warn("Reminder synchronisation failed; the next run calls rescheduleAll", error);
       isRescheduleRequested = true;

@@ -55,7 +55,7 @@ it("keeps a snooze through a reboot", async () => {
   expect(device.scheduler.isSoundPlaying()).toBe(true);
 });
 
-it.each(["done", "dismiss"])("does not revive a reminder after %s with the app closed", async (action) => {
+it.each(["done", "dismiss"])("does not reactivate a reminder after %s with the app closed", async (action) => {
   const { osAlarmId } = device.getReminder("milk");
   device.killApp();
   await device.advanceTo("2027-01-13T17:00");

@@ -25,6 +25,10 @@ export const selectRingingAlarms = createSelector([selectActiveReminders], (remi
   reminders.filter(({ state, strength }) => state === "ringing" && strength === "alarm"),
 );
 
+export function selectIsAlarmRinging(state: RootState): boolean {
+  return selectRingingAlarms(state).length > 0 || state.testAlarm.isRinging;
+}
+
 /** Returns the active reminders of a note and its lines, soonest first. */
 export function selectNoteReminders(state: RootState, noteId: string): readonly Reminder[] {
   return selectActiveRemindersByNoteId(state).get(noteId) ?? NO_REMINDERS;

@@ -151,3 +151,12 @@ describe("reopening lines", () => {
     expect(device.getLineTexts().done).toEqual(["milk"]);
   });
 });
+
+it("leaves the line open for today when Done completes yesterday's occurrence", async () => {
+  await device.setReminder("milk", { repeat: "daily", localTime: "22:00" });
+  await device.advanceTo("2027-01-14T07:00");
+
+  await device.applyReminderAction("milk", "done");
+
+  expect(device.getLineTexts().open).toEqual(["milk", "eggs", "bread"]);
+});

@@ -3,7 +3,7 @@ import { suppressWarnings } from "~/test/support/suppressWarnings";
 import { startDevice } from "~/test/support/TestDevice";
 
 import { applyReminderAction } from "./applyReminderAction";
-import { startTestAlarm } from "./reminderThunks";
+import { startTestAlarm } from "./startTestAlarm";
 
 let device;
 suppressWarnings();

@@ -11,7 +11,7 @@ export const testAlarmSlice = createSlice({
     testAlarmCancelled: () => ({ fireAtMs: null, isRinging: false }),
     testAlarmEventReceived(state, { payload: event }: PayloadAction<ReminderEvent>) {
       state.isRinging = event.type === "reminderFired";
-      // A process that starts while the alarm rings learns of it here. Without `fireAtMs`, `rescheduleAll` would remove it.
+      // A process that starts while the alarm rings has only this event. Without `fireAtMs`, `rescheduleAll` would remove it.
       if (event.type === "reminderFired") state.fireAtMs = event.occurrenceAtMs;
       else if (event.type !== "reminderSnoozed") state.fireAtMs = null;
     },

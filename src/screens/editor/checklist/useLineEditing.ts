@@ -1,26 +1,31 @@
-import { useCallback, useEffect } from "react";
+import { useCallback, useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { type ChecklistLine, MAX_LINE_LENGTH } from "@/domain/checklist/checklistLine";
 import { isEnterPress, needsSplitting, splitLineInput } from "@/domain/checklist/lineInput";
 import { splitRows } from "@/domain/text/rows";
-import { useAppDispatch } from "@/hooks/useAppStore";
+import { useAppDispatch, useAppStore } from "@/hooks/useAppStore";
 import { useAutosavedText } from "@/hooks/useAutosavedText";
-import { deleteLineIfBlank } from "@/store/lines/lineDeletionThunks";
-import { appendBlankLine, editLineText, getAdjacentLine, setLineDone, splitLine } from "@/store/lines/lineThunks";
+import { deleteLine, deleteLineIfBlank } from "@/store/lines/lineDeletionThunks";
+import { appendBlankLine, editLineText, selectAdjacentLine, setLineDone, splitLine } from "@/store/lines/lineThunks";
 import { toastShown } from "@/store/toast/toastSlice";
 
 import type { LineFocus } from "./useLineFocus";
 
-/** The editing rules of one line. A line that is blank when its input unmounts is deleted. */
+/** The editing rules of one line. A line that has no text and no reminder when its input unmounts is deleted. */
 export function useLineEditing(line: ChecklistLine, focusLine: (focus: LineFocus | null) => void) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { id, noteId } = line;
   const saveText = useCallback((text: string) => dispatch(editLineText({ id, noteId }, text)), [dispatch, id, noteId]);
   const { text, setText, flushText } = useAutosavedText(line.text, saveText);
 
-  useEffect(() => () => dispatch(deleteLineIfBlank({ id, noteId })), [dispatch, id, noteId]);
+  const isDeletionPendingRef = useRef(false);
+  const handleUnmount = useEffectEvent(() =>
+    dispatch(isDeletionPendingRef.current ? deleteLine(line) : deleteLineIfBlank(line)),
+  );
+  useEffect(() => () => handleUnmount(), []);
 
   function changeText(inputText: string): void {
     if (!needsSplitting(inputText)) return setText(inputText);
@@ -34,12 +39,13 @@ export function useLineEditing(line: ChecklistLine, focusLine: (focus: LineFocus
     }
   }
 
-  /** Moves the focus to a neighbour, which unmounts this input and so deletes the line. */
+  /** Moves the focus to an adjacent line and deletes this one on unmount, so that the keyboard stays open. */
   function removeBlankLine(): void {
     flushText();
-    const neighbour = dispatch(getAdjacentLine(line, -1)) ?? dispatch(getAdjacentLine(line, 1));
-    if (neighbour) focusLine({ lineId: neighbour.id });
-    else dispatch(deleteLineIfBlank(line));
+    const adjacentLine = selectAdjacentLine(store.getState(), line, -1) ?? selectAdjacentLine(store.getState(), line, 1);
+    if (!adjacentLine) return dispatch(deleteLine(line));
+    isDeletionPendingRef.current = true;
+    focusLine({ lineId: adjacentLine.id });
   }
 
   /** Reopens `doneLine` instead of keeping the typed duplicate, and continues on a new line. */

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useCallback, useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 
@@ -17,6 +18,7 @@ export interface LineFocus {
 /** Tracks the line that is being edited. Editing ends when the keyboard closes or the app leaves the foreground. */
 export function useLineFocus(noteId: string, initialLineId: string | undefined) {
   const dispatch = useAppDispatch();
+  const isScreenFocused = useIsFocused();
   const [focus, setFocus] = useState<LineFocus | null>(initialLineId ? { lineId: initialLineId, needsScroll: true } : null);
   const clearFocus = useCallback(() => setFocus(null), []);
 
@@ -33,6 +35,7 @@ export function useLineFocus(noteId: string, initialLineId: string | undefined) 
   }, []);
 
   useEffect(() => {
+    if (!isScreenFocused) return;
     // An editor that opens from the background can first receive the hide event of the keyboard that was left open.
     let isHideExpected = initialLineId === undefined;
     const subscriptions = [
@@ -40,10 +43,10 @@ export function useLineFocus(noteId: string, initialLineId: string | undefined) 
       Keyboard.addListener("keyboardDidHide", () => isHideExpected && endEditing()),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, [endEditing, initialLineId]);
+  }, [endEditing, initialLineId, isScreenFocused]);
 
   useAppActiveChange((isActive) => {
-    if (!isActive) endEditing();
+    if (!isActive && isScreenFocused) endEditing();
   });
 
   return { focus, setFocus, clearFocus, focusNewLine, endEditing };

@@ -2,7 +2,8 @@ import { useState } from "react";
 
 import { OverlayWindow } from "@/components/ui/OverlayWindow";
 import type { ReminderDraft } from "@/domain/reminders/reminder";
-import { useAppSelector } from "@/hooks/useAppStore";
+import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { requestNotificationsOnce } from "@/store/permissions/permissionThunks";
 
 import { ExactAlarmExplainer } from "./ExactAlarmExplainer";
 
@@ -13,8 +14,9 @@ interface SaveSteps {
   finish: () => void;
 }
 
-/** Shows the explainer before an alarm is saved without exact-alarm access. The caller renders `explainer`. */
-export function useExactAlarmCheck() {
+/** Requests notifications, and exact-alarm access for an alarm, before a reminder is saved. The caller renders `explainer`. */
+export function useReminderPermissions() {
+  const dispatch = useAppDispatch();
   const hasAccess = useAppSelector((state) => state.permissions.hasExactAlarmAccess);
   const [remainingSteps, setRemainingSteps] = useState<SaveSteps | null>(null);
 
@@ -24,7 +26,9 @@ export function useExactAlarmCheck() {
     finish();
   }
 
-  function saveWithAccessCheck(reminder: ReminderDraft | null, steps: Required<SaveSteps>): void {
+  async function saveWithPermissionCheck(reminder: ReminderDraft | null, steps: Required<SaveSteps>): Promise<void> {
+    // First, because the settings page or the return to a sharing app would cover this prompt.
+    if (reminder) await dispatch(requestNotificationsOnce());
     if (reminder?.strength === "alarm" && !hasAccess) setRemainingSteps(steps);
     else runSteps(steps);
   }
@@ -50,5 +54,5 @@ export function useExactAlarmCheck() {
     </OverlayWindow>
   );
 
-  return { saveWithAccessCheck, explainer };
+  return { saveWithPermissionCheck, explainer };
 }
