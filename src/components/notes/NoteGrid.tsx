@@ -13,6 +13,8 @@ const MIN_COLUMN_WIDTH = 200;
 const DRAW_DISTANCE = 250;
 /** Each keystroke renders every mounted card, so a search keeps fewer of them beyond the screen. */
 const SEARCH_DRAW_DISTANCE = 50;
+/** Four cards for each column fill a phone screen in one layout pass. */
+const FIRST_LAYOUT_OPTIONS = { initialDrawBatchSize: 4 };
 
 interface NoteGridProps extends Omit<NoteCardProps, "noteId"> {
   noteIds: string[];
@@ -40,6 +42,7 @@ export function NoteGrid({ noteIds, ...cardProps }: NoteGridProps) {
         CellRendererComponent={GridCell}
         numColumns={getColumnCount(gridWidth, fontScale)}
         drawDistance={cardProps.searchTerms ? SEARCH_DRAW_DISTANCE : DRAW_DISTANCE}
+        overrideProps={FIRST_LAYOUT_OPTIONS}
         data={noteIds}
         keyExtractor={(noteId) => noteId}
         renderItem={({ item: noteId }) => <NoteCard noteId={noteId} {...cardProps} />}

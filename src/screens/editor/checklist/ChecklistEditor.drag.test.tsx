@@ -8,13 +8,17 @@ const ROW_HEIGHT = 48;
 
 afterEach(() => jest.restoreAllMocks());
 
+function getListCell(element) {
+  return element.props.onLayout ? element : getListCell(element.parent);
+}
+
 /** Opens a checklist with measured rows, and returns functions that send touches to the list's own pan gesture. */
 async function openChecklist(doneTexts = []) {
   const createPanGesture = jest.spyOn(Gesture, "Pan");
   const { services } = await launchApp(createChecklistDocuments(["milk", "eggs", "bread", "tea"], doneTexts), NOTE_URL);
   const rows = screen.getAllByRole("button", { name: /^(Edit |Add a line|Done \(|Untick (?!all))/ });
   for (const [index, row] of rows.entries()) {
-    await fireEvent(row, "layout", {
+    await fireEvent(getListCell(row), "layout", {
       nativeEvent: { layout: { x: 0, y: index * ROW_HEIGHT, width: 360, height: ROW_HEIGHT } },
     });
   }
