@@ -1,4 +1,4 @@
-// Fails when the export of `npm run build:android -- --source-maps` contains development or test code.
+// Fails when the export of `npm run build:android` contains development or test code.
 import fs from "node:fs";
 import path from "node:path";
 
