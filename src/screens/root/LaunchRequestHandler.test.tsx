@@ -38,7 +38,8 @@ async function sendBeforeFirstRender(request) {
 async function sendBeforeDocumentsLoad(request) {
   const services = await createTestServices(DOCUMENTS);
   const readText = services.files.readText.bind(services.files);
-  const { promise: diskResponse, resolve: finishReading } = Promise.withResolvers();
+  let finishReading;
+  const diskResponse = new Promise((resolve) => (finishReading = resolve));
   services.files.readText = (path) => diskResponse.then(() => readText(path));
   services.launch.sendRequest(request);
   await renderApp(services);
