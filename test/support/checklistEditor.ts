@@ -37,3 +37,7 @@ export async function pressEnterAt(cursorIndex: number) {
   await fireEvent(getLineInput(), "selectionChange", { nativeEvent: { selection: { start: cursorIndex, end: cursorIndex } } });
   await fireAndSettle(getLineInput(), "submitEditing");
 }
+
+export function pressBackspace() {
+  return fireAndSettle(getLineInput(), "keyPress", { nativeEvent: { key: "Backspace" }, preventDefault: jest.fn() });
+}

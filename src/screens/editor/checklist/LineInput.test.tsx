@@ -7,27 +7,16 @@ import {
   getLineGroups,
   getLineInput,
   NOTE_URL,
+  pressBackspace,
   pressEnterAt,
   WIDGET_ID,
 } from "~/test/support/checklistEditor";
-import {
-  enterText,
-  fireAndSettle,
-  getTopWindow,
-  getWindowTitle,
-  launchApp,
-  pressControl,
-  runAndSettle,
-} from "~/test/support/renderApp";
+import { enterText, getTopWindow, getWindowTitle, launchApp, pressControl, runAndSettle } from "~/test/support/renderApp";
 
 async function editLine(text, documentData = createChecklistDocuments()) {
   const app = await launchApp(documentData, NOTE_URL);
   await pressControl(`Edit ${text}`);
   return app;
-}
-
-function pressBackspace() {
-  return fireAndSettle(getLineInput(), "keyPress", { nativeEvent: { key: "Backspace" }, preventDefault: jest.fn() });
 }
 
 describe("Enter", () => {

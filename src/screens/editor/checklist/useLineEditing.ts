@@ -28,6 +28,8 @@ export function useLineEditing(line: ChecklistLine, focusLine: (focus: LineFocus
   useEffect(() => () => handleUnmount(), []);
 
   function changeText(inputText: string): void {
+    // The input stays mounted when the adjacent line is not rendered, so the user can go on typing here.
+    isDeletionPendingRef.current = false;
     if (!needsSplitting(inputText)) return setText(inputText);
     flushText();
     const addedLines = dispatch(splitLine(line, splitLineInput(text, inputText)));
