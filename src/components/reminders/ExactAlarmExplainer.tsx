@@ -1,19 +1,16 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { HaloIcon } from "@/components/ui/HaloIcon";
 import { ClockIcon } from "@/components/ui/icons";
 import { MessageView } from "@/components/ui/MessageView";
-import { Page, PageActions } from "@/components/ui/Page";
+import { ActionHint, Page, PageActions } from "@/components/ui/Page";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useAppActiveChange } from "@/hooks/useAppActiveChange";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { openExactAlarmSettings } from "@/store/permissions/permissionThunks";
-import { colours, spacing } from "@/theme";
 
 interface ExactAlarmExplainerProps {
   onBack: () => void;
@@ -50,16 +47,10 @@ export function ExactAlarmExplainer({ onBack, onOpenSettings, onFinish }: ExactA
       />
       <PageActions>
         {hasReturned && !hasAccess && <Banner message={t("reminders.explainer.stillDenied")} />}
-        <AppText variant="caption" colour={colours.textSecondary} isCentred style={styles.consequence}>
-          {t("reminders.explainer.consequence")}
-        </AppText>
+        <ActionHint text={t("reminders.explainer.consequence")} />
         <Button label={t("common.openSettings")} onPress={openSettings} />
         <Button variant="secondary" label={t("common.notNow")} onPress={onFinish} />
       </PageActions>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  consequence: { marginVertical: spacing.xs },
-});

@@ -3,7 +3,9 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { sizes, spacing, surfaces } from "@/theme";
+import { colours, sizes, spacing, surfaces } from "@/theme";
+
+import { AppText } from "./AppText";
 
 export interface PageProps {
   children: ReactNode;
@@ -36,9 +38,19 @@ export function PageActions({ children }: { children: ReactNode }) {
   return <View style={styles.actions}>{children}</View>;
 }
 
+/** A caption above the buttons of `PageActions`. */
+export function ActionHint({ text }: { text: string }) {
+  return (
+    <AppText variant="caption" colour={colours.textSecondary} isCentred style={styles.hint}>
+      {text}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   centredColumn: { width: "100%", maxWidth: sizes.maxContentWidth, alignSelf: "center" },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.md },
+  hint: { marginVertical: spacing.xs },
   actions: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 });

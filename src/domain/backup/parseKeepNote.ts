@@ -2,7 +2,7 @@ import * as v from "valibot";
 
 import type { LineContent } from "@/domain/checklist/checklistLine";
 import type { NoteColour } from "@/domain/notes/note";
-import { getNonBlankRows, splitRows } from "@/domain/text/rows";
+import { getNonBlankRows, joinRows, splitRows } from "@/domain/text/rows";
 import { type Timestamp, toTimestamp } from "@/domain/time/timestamp";
 
 import { parseJsonText } from "./parseJsonText";
@@ -80,10 +80,6 @@ function hashText(text: string): number {
   let hash = FNV_OFFSET_BASIS;
   for (let index = 0; index < text.length; index += 1) hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
   return hash >>> 0;
-}
-
-function joinRows(text: string): string {
-  return getNonBlankRows(text).join(" ");
 }
 
 function createOpenLine(text: string): LineContent {

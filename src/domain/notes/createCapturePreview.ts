@@ -1,6 +1,6 @@
 import { parseCapture } from "@/domain/parser/parseCapture";
 import type { ParseResult } from "@/domain/parser/parseResult";
-import { getNonBlankRows, splitRows } from "@/domain/text/rows";
+import { joinRows, splitRows } from "@/domain/text/rows";
 import { truncateText } from "@/domain/text/textLimits";
 
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from "./note";
@@ -49,7 +49,7 @@ function getParseWarnings({ isTruncated, confidence, unparsedPhrase }: ParseResu
 
 export function createCapturePreview(input: CaptureInput, now: Date): CapturePreview {
   const result = parseCapture(input.text, now);
-  const subject = getNonBlankRows(input.subject).join(" ");
+  const subject = joinRows(input.subject);
   const title = joinTitles(subject, result.title);
   const plainBody = truncateText(splitRows(input.text).join("\n").trim(), MAX_BODY_LENGTH);
   const warnings = getParseWarnings(result);

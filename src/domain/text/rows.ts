@@ -11,3 +11,8 @@ export function getNonBlankRows(text: string): string[] {
     .map((row) => row.trim())
     .filter((row) => row !== "");
 }
+
+/** Returns the non-blank rows of `text` as one row, separated by spaces. */
+export function joinRows(text: string): string {
+  return getNonBlankRows(text).join(" ");
+}

@@ -1,11 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { MessageView } from "@/components/ui/MessageView";
-import { PageActions } from "@/components/ui/Page";
-import { colours, spacing } from "@/theme";
+import { ActionHint, PageActions } from "@/components/ui/Page";
 
 interface MessageStepProps {
   illustration: ReactNode;
@@ -22,15 +19,9 @@ export function MessageStep({ hint, actionLabel, onAction, ...messageProps }: Me
     <>
       <MessageView {...messageProps} />
       <PageActions>
-        <AppText variant="caption" colour={colours.textSecondary} isCentred style={styles.hint}>
-          {hint}
-        </AppText>
+        <ActionHint text={hint} />
         <Button label={actionLabel} onPress={onAction} />
       </PageActions>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  hint: { marginVertical: spacing.xs },
-});
