@@ -7,6 +7,6 @@ export class FakeMissedReminderNotifier implements MissedReminderNotifier {
   readonly state = new ObservableState({ items: [] as string[] });
 
   async showMissedReminders(items: string[]): Promise<void> {
-    this.state.update({ items: [...new Set([...this.state.get().items, ...items])] });
+    this.state.update({ items: [...this.state.get().items, ...items] });
   }
 }
